@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { describe, test } from 'vitest';
+
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+export const RESOURCE_MIRROR = path.resolve(PROJECT_DIRECTORY, process.env.RESOURCE_MIRROR || '../shared/resources');
+export const EVALUATION_DIRECTORY = path.resolve(PROJECT_DIRECTORY, process.env.EVALUATION_DIRECTORY || '../shared/data');
+/** The DATA_DIRECTORY that all tests share, so that each build runs once. */
+export const TEST_DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'test-data');
+
+/** A requirement is undefined when it is met, and otherwise the reason why tests cannot run. */
+export const NEEDS_RESOURCES = existsSync(path.join(RESOURCE_MIRROR, 'vocab.nlen.spm.gz'))
+    ? undefined
+    : `RESOURCE_MIRROR (${RESOURCE_MIRROR}) does not have the model files`;
+export const NEEDS_EVALUATION_DATA = existsSync(EVALUATION_DIRECTORY)
+    ? undefined
+    : `EVALUATION_DIRECTORY (${EVALUATION_DIRECTORY}) does not exist`;
+
+/** Defines a suite that is skipped, with the reason, when a requirement is not met. With CI=true it fails instead. */
+export function describeRequiring(requirements: (string | undefined)[], name: string, defineSuite: () => void) {
+    const reason = requirements.filter(Boolean).join('; ');
+    if (!reason) {
+        describe(name, defineSuite);
+        return;
+    }
+    test(name, ({ skip }) => {
+        if (process.env.CI === 'true') {
+            throw new Error(`A skip is a failure with CI=true: ${reason}`);
+        }
+        skip(reason);
+    });
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+    resolve: { alias: { '~': import.meta.dirname } },
+    test: {
+        include: ['test/**/*.test.ts'],
+        testTimeout: 120_000,
+        hookTimeout: 600_000,
+        maxWorkers: 2,
+    },
+});
