@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+const nativeWindOptions = require('./theme/nativewind-options');
+
+module.exports = withNativeWind(getDefaultConfig(__dirname), nativeWindOptions);

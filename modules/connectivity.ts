@@ -1,0 +1,17 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+
+// By default, NetInfo on iOS polls a Google address. This must run before the first listener is added.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/**
+ * An unknown state counts as online. `isInternetReachable` is ignored: it is false without the poll, and on a local network
+ * that has the backend but no internet.
+ */
+export function isOnlineState(state: NetInfoState): boolean {
+    return state.isConnected !== false;
+}
+
+/** Reads the network state from the operating system, for an action that is about to run. */
+export async function checkIsOnline(): Promise<boolean> {
+    return isOnlineState(await NetInfo.refresh());
+}
