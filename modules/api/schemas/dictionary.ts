@@ -30,6 +30,12 @@ export type WordForms = z.infer<typeof wordFormsSchema>;
 export const exampleSchema = z.object({ src: z.string(), tgt: z.string() });
 export type Example = z.infer<typeof exampleSchema>;
 
+export const registerSchema = z.enum(['informal', 'vulgar', 'archaic']);
+export type Register = z.infer<typeof registerSchema>;
+
+export const suggestionSchema = z.object({ word: z.string(), translation: z.string() });
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
 /** `article` and `forms` describe `translation`. */
 export const senseSchema = z.object({
     id: z.string(),
@@ -38,6 +44,10 @@ export const senseSchema = z.object({
     examples: z.array(exampleSchema),
     article: articleSchema.optional(),
     forms: wordFormsSchema.optional(),
+    /** The article of a Dutch headword in this sense, when its first sense has none or the other one: "de pad" (toad), "het pad" (path). */
+    headwordArticle: articleSchema.optional(),
+    /** Unset for neutral usage. */
+    register: registerSchema.optional(),
 });
 export type Sense = z.infer<typeof senseSchema>;
 
@@ -50,13 +60,12 @@ export const dictionaryEntrySchema = z.object({
     forms: wordFormsSchema.optional(),
     ipa: z.string().optional(),
     /** The constituents of a Dutch compound that has no entry of its own. */
-    parts: z.array(z.object({ word: z.string(), translation: z.string() })).optional(),
+    parts: z.array(suggestionSchema).optional(),
+    /** Other headwords that the queried word is a form of: "leave" for "left". */
+    otherReadings: z.array(suggestionSchema).optional(),
     /** Set when the sense comes from the neural model and not from a dictionary. */
     isMachineTranslated: z.boolean().optional(),
 });
 export type DictionaryEntry = z.infer<typeof dictionaryEntrySchema>;
-
-export const suggestionSchema = z.object({ word: z.string(), translation: z.string() });
-export type Suggestion = z.infer<typeof suggestionSchema>;
 
 export const suggestionsResponseSchema = z.object({ suggestions: z.array(suggestionSchema) });
