@@ -1,0 +1,18 @@
+import { historyCollection } from '~/db/repositories/history.repository';
+import { settingsCollection } from '~/db/repositories/settings.repository';
+import { resetFakeStorage } from '~/test/fakes/android-async-storage';
+
+/** Every collection of the app. */
+export const COLLECTIONS = [historyCollection, settingsCollection];
+
+/** Reads all collections from the fake storage again, as a restart of the app does. */
+export async function reloadCollections() {
+    await Promise.all(COLLECTIONS.map(collection => collection.reloadRecords()));
+}
+
+/** Waits for pending writes, then gives the state of a fresh install. */
+export async function resetStorage() {
+    await Promise.allSettled(COLLECTIONS.map(collection => collection.loadRecords()));
+    resetFakeStorage();
+    await reloadCollections();
+}
