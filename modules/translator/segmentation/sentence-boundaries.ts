@@ -1,0 +1,92 @@
+import type { Language } from '~/modules/language';
+import { EMOJI_RUN } from '~/modules/translator/emoji';
+import { getInitialCase } from '~/modules/translator/letter-case';
+import { getAbbreviationKind } from './abbreviations';
+import { isContinuationWord, startsWithSentenceOpener } from './function-words';
+import { getTextAfter, getWordBefore } from './neighbor-words';
+import { trimRange, type TextRange } from './text-range';
+
+/** Either terminal punctuation with its closing quotes and the whitespace after them, or emoji and emoticons. */
+const BOUNDARY_CANDIDATE = new RegExp(String.raw`([.!?…]+)(["'”’‘»)\]*_]*)(\s*)|(?:(?:${EMOJI_RUN}|[:;]-?[()DP](?!\S))\s*)+`, 'gu');
+const SURNAME_PARTICLE = /^(?:De|Den|Het|In|Op) +(?:\p{Lu}|de[nr]? |'t |het )/u;
+const REPORTING_CLAUSE = /^(?:I|\p{Lu}\p{L}+) (?:said|asked|replied|shouted|cried|says|asks|answered|whispered|yelled)\b/u;
+const STARTS_WITH_DIGIT = /^[+#]?\d/;
+const ORDINAL = /^\d{1,2}(?:e|de|ste|st|nd|rd|th)?$/;
+/** An unlisted abbreviation is unlikely to be longer than this. */
+const MAX_ABBREVIATION_LENGTH = 5;
+
+interface BoundaryContext {
+    previousWord: string;
+    nextText: string;
+    /** Whether the sentence so far starts in lower case, in which case a missing capital after it proves nothing. */
+    isUncapitalized: boolean;
+    language: Language;
+}
+
+function isFinalPeriod({ previousWord, nextText, isUncapitalized, language }: BoundaryContext): boolean {
+    const kind = getAbbreviationKind(previousWord, language);
+    if (kind === 'prefix') {
+        // "St." is a title before a name, and a street or a count at the end of a sentence.
+        return previousWord.toLowerCase() === 'st' && startsWithSentenceOpener(nextText, language);
+    }
+    if (kind === 'ambiguous') {
+        const isEnglishPronoun = language === 'en' && /^I[ '’]/.test(nextText);
+        return isEnglishPronoun || (startsWithSentenceOpener(nextText, language) && !SURNAME_PARTICLE.test(nextText));
+    }
+    if (kind === 'numberPrefix' && STARTS_WITH_DIGIT.test(nextText)) {
+        return false;
+    }
+    if (getInitialCase(nextText) !== 'lower') {
+        return true;
+    }
+    return !ORDINAL.test(previousWord) && (isUncapitalized || previousWord.length > MAX_ABBREVIATION_LENGTH);
+}
+
+function isFinalPunctuation(punctuation: string, closers: string, context: BoundaryContext): boolean {
+    const continuesInLowerCase = getInitialCase(context.nextText) === 'lower';
+    if (closers) {
+        return !continuesInLowerCase && (punctuation === '.' || !REPORTING_CLAUSE.test(context.nextText));
+    }
+    if (punctuation === '.') {
+        return isFinalPeriod(context);
+    }
+    return /[!?]/.test(punctuation) || !continuesInLowerCase;
+}
+
+/** In chat an emoji replaces the period. After a word that needs a continuation, or after "I", it stands for a word. */
+function isFinalEmoji({ previousWord, nextText, isUncapitalized, language }: BoundaryContext): boolean {
+    if (isContinuationWord(previousWord, language) || /^(?:i|ik|we|wij)$/i.test(previousWord)) {
+        return false;
+    }
+    const nextCase = /^\p{L}/u.test(nextText) ? getInitialCase(nextText) : undefined;
+    return nextCase === 'upper' || (nextCase === 'lower' && isUncapitalized);
+}
+
+/** Returns the ranges of the sentences in `block`. Whitespace and emoji between sentences are outside the ranges. */
+export function findSentenceRanges(block: string, language: Language): TextRange[] {
+    const ranges: TextRange[] = [];
+    let start = 0;
+    for (const match of block.matchAll(BOUNDARY_CANDIDATE)) {
+        const [candidate, punctuation, closers, whitespace] = match;
+        const nextStart = match.index + candidate.length;
+        if (punctuation && !whitespace) {
+            continue;
+        }
+        const precedingRange = trimRange(block, start, match.index);
+        const context: BoundaryContext = {
+            previousWord: getWordBefore(block, precedingRange.end),
+            nextText: getTextAfter(block, nextStart),
+            isUncapitalized: getInitialCase(getTextAfter(block, start)) === 'lower',
+            language,
+        };
+        if (punctuation && isFinalPunctuation(punctuation, closers, context)) {
+            ranges.push(trimRange(block, start, nextStart));
+            start = nextStart;
+        } else if (!punctuation && (match.index === start || nextStart === block.length || isFinalEmoji(context))) {
+            ranges.push(precedingRange);
+            start = nextStart;
+        }
+    }
+    ranges.push(trimRange(block, start, block.length));
+    return ranges.filter(range => range.start < range.end);
+}
