@@ -1,5 +1,5 @@
 import type { InferenceSession, Tensor } from 'onnxruntime-common';
-import type { ModelSession } from '~/modules/translator/neural/local-engine';
+import type { ModelSession } from '~/modules/translator/neural/neural-model';
 
 /** Runs ONNX graphs on the device. */
 export interface InferenceRuntime {
