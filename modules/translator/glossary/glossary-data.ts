@@ -1,0 +1,39 @@
+/** One glossary entry. docs/glossary.md describes the syntax of patterns, templates and cues. */
+export interface GlossaryEntry {
+    /** The pattern that selects the entry, or several. */
+    source: string | string[];
+    /** Source-language template that replaces the match before the model sees it. */
+    rewrite?: string;
+    /** Target-language template for the match, wherever it stands. */
+    term?: string;
+    /** Target-language description that follows the matched name in parentheses. */
+    description?: string;
+    /** Target-language template for a match that is delimited by punctuation or is the whole segment. */
+    clause?: string;
+    /** Target-language template for a match that is the whole segment. */
+    segment?: string;
+    /** Cues that support the entry. One is required unless `isDefault` is set. */
+    when?: string;
+    /** Cues for another sense. The entry is rejected when one is nearer than every cue of `when`. */
+    unless?: string;
+    isDefault?: boolean;
+}
+
+export const PRONOUN_CASES = ['subject', 'object', 'possessive', 'reflexive'] as const;
+export type PronounCase = (typeof PRONOUN_CASES)[number];
+
+/** Forms are separated by spaces, and alternative spellings of one form by `|`. */
+export interface Grammar {
+    /** The forms after the infinitive, in the same order for every verb. */
+    verbs: Record<string, string>;
+    /** One form for each grammatical person, in the same order for every case. */
+    pronouns: Record<PronounCase, string>;
+}
+
+/** The glossary's data for one source language. */
+export interface GlossaryData {
+    entriesByDomain: Record<string, GlossaryEntry[]>;
+    grammar: Grammar;
+    /** The cues that `#name` stands for, as lines of space-separated cues. */
+    topics: Record<string, string[]>;
+}
