@@ -34,6 +34,8 @@ export interface Collection<T> extends CollectionWriter<T> {
     putRecord(record: T): Promise<void>;
     /** Returns the updated record, or undefined when `id` does not exist. */
     updateRecord(id: string, update: (record: T) => T): Promise<T | undefined>;
+    /** Also deletes the unreadable records, since they hold text that the user asked to erase. */
+    deleteAllRecords(): Promise<void>;
     /** For a write that depends on the current records. `operation` must write through `writer`: this collection's own methods wait for it. */
     runExclusive<Result>(operation: (records: readonly T[], writer: CollectionWriter<T>) => Promise<Result>): Promise<Result>;
 }
@@ -148,6 +150,7 @@ export function createCollection<T extends { id: string }>(options: CollectionOp
         putRecord: record => runExclusive(() => writer.putRecords([record])),
         putRecords: records => runExclusive(() => writer.putRecords(records)),
         deleteRecords: ids => runExclusive(() => writer.deleteRecords(ids)),
+        deleteAllRecords: () => runExclusive(() => writer.deleteRecords([...recordsById.keys(), ...unreadableById.keys()])),
         updateRecord,
         runExclusive,
     };

@@ -101,12 +101,9 @@ async function insertWithinCap(
     }
 }
 
-/** Also deletes unreadable items: they hold text that the user asked to erase. */
-export function clearHistory(): Promise<void> {
-    return historyCollection.runExclusive(async (history, writer) => {
-        await writer.deleteRecords([...history.map(({ id }) => id), ...historyCollection.store.getState().unreadableIds]);
-        notifyRemovalListeners();
-    });
+export async function clearHistory(): Promise<void> {
+    await historyCollection.deleteAllRecords();
+    notifyRemovalListeners();
 }
 
 /** Returns the stored results for exactly `sourceText`, newest first, without approximate ones. */

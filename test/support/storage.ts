@@ -1,9 +1,11 @@
+import { dictionaryCacheCollection } from '~/db/repositories/dictionary-cache.repository';
+import { favoritesCollection } from '~/db/repositories/favorites.repository';
 import { historyCollection } from '~/db/repositories/history.repository';
 import { settingsCollection } from '~/db/repositories/settings.repository';
 import { resetFakeStorage } from '~/test/fakes/android-async-storage';
 
 /** Every collection of the app. */
-export const COLLECTIONS = [historyCollection, settingsCollection];
+export const COLLECTIONS = [dictionaryCacheCollection, favoritesCollection, historyCollection, settingsCollection];
 
 /** Reads all collections from the fake storage again, as a restart of the app does. */
 export async function reloadCollections() {
