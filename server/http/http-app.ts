@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { Config } from '../config';
@@ -16,7 +16,7 @@ export async function createHttpApp(config: Config): Promise<HttpApp> {
     const app = Fastify({
         logger: { level: config.LOG_LEVEL },
         // A request log would contain the query string of /dictionary.
-        disableRequestLogging: true,
+        logController: new LogController({ disableRequestLogging: true }),
         trustProxy: config.TRUSTED_PROXIES ?? false,
         requestTimeout: REQUEST_TIMEOUT_MS,
         frameworkErrors: sendError,

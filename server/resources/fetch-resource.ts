@@ -5,7 +5,6 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createGunzip } from 'node:zlib';
 import type { ServerContext } from '../server-context';
@@ -46,18 +45,15 @@ async function copyToFile(location: string, outputPath: string, { logger, shutdo
         ? (await axios.get(location, { responseType: 'stream', timeout: IDLE_TIMEOUT_MS, signal: shutdownSignal })).data
         : createReadStream(location);
     const output = createWriteStream(outputPath);
-    const idleTimer = setTimeout(() => source.destroy(new Error(`no data for ${IDLE_TIMEOUT_MS} ms`)), IDLE_TIMEOUT_MS);
-    const progressTimer = setInterval(
-        () => logger.info(`Downloading ${path.basename(location)}: ${(output.bytesWritten / 1e6).toFixed(1)} MB`),
-        PROGRESS_INTERVAL_MS,
-    );
-    try {
-        source.on('data', () => idleTimer.refresh());
-        await pipeline(source, output, { signal: shutdownSignal });
-    } finally {
-        clearTimeout(idleTimer);
-        clearInterval(progressTimer);
-    }
+    let lastDataTime = Date.now();
+    const progressTimer = setInterval(() => {
+        logger.info(`Downloading ${path.basename(location)}: ${(output.bytesWritten / 1e6).toFixed(1)} MB`);
+        if (Date.now() - lastDataTime > IDLE_TIMEOUT_MS) {
+            source.destroy(new Error(`no data for ${IDLE_TIMEOUT_MS} ms`));
+        }
+    }, PROGRESS_INTERVAL_MS);
+    source.on('data', () => (lastDataTime = Date.now()));
+    await pipeline(source, output, { signal: shutdownSignal }).finally(() => clearInterval(progressTimer));
 }
 
 async function downloadVerifiedFile(resource: Resource, filePath: string, context: ServerContext): Promise<void> {

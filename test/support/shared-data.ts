@@ -1,12 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'vitest';
+import { EVALUATION_DIRECTORY, RESOURCE_MIRROR } from './test-paths';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-export const RESOURCE_MIRROR = path.resolve(PROJECT_DIRECTORY, process.env.RESOURCE_MIRROR || '../shared/resources');
-export const EVALUATION_DIRECTORY = path.resolve(PROJECT_DIRECTORY, process.env.EVALUATION_DIRECTORY || '../shared/data');
-/** The DATA_DIRECTORY that all tests share, so that each build runs once. */
-export const TEST_DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'test-data');
+export * from './test-paths';
 
 /** A requirement is undefined when it is met, and otherwise the reason why tests cannot run. */
 export const NEEDS_RESOURCES = existsSync(path.join(RESOURCE_MIRROR, 'vocab.nlen.spm.gz'))

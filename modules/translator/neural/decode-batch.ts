@@ -1,0 +1,112 @@
+import { Tensor } from 'onnxruntime-common';
+import { Hypothesis } from './hypothesis';
+import type { ModelInput } from './model-input';
+import { STATE_SIZE, type ModelSession, type NeuralModel } from './neural-model';
+import { createRowTensor, getRow, removeRow, type RowTensor } from './tensor-rows';
+import { END_TOKEN_ID } from './tokenizer';
+
+export interface SentenceJob {
+    input: ModelInput;
+    isCancelled(): boolean;
+    resolve(translation: string): void;
+    reject(error: unknown): void;
+}
+
+interface Row {
+    job: SentenceJob;
+    hypothesis: Hypothesis;
+}
+
+/** Row `i` of every tensor belongs to `rows[i]`. */
+interface Batch {
+    rows: Row[];
+    tensors: Record<string, RowTensor>;
+}
+
+/**
+ * Sources are padded to a multiple of the widest SIMD register, in floats. Sums over the source then add the same terms in the same order
+ * for any padded length, so a sentence translates identically in any batch.
+ */
+const PADDING_MULTIPLE = 16;
+
+export class TranslationCancelledError extends Error {
+    name = 'AbortError';
+    message = 'The translation was cancelled';
+}
+
+function createIntegerTensor(values: number[]): Tensor {
+    return new Tensor('int32', Int32Array.from(values));
+}
+
+/** Settles the row's job if it is cancelled or finished, and returns whether it did. */
+function settleRow({ job, hypothesis }: Row): boolean {
+    if (job.isCancelled()) {
+        job.reject(new TranslationCancelledError());
+        return true;
+    }
+    if (hypothesis.isFinished) {
+        job.resolve(hypothesis.getTranslation());
+        return true;
+    }
+    return false;
+}
+
+async function encodeRows(encoder: ModelSession, rows: Row[]): Promise<Batch> {
+    const maxLength = Math.max(...rows.map(row => row.hypothesis.sourceIds.length));
+    const paddedLength = Math.ceil(maxLength / PADDING_MULTIPLE) * PADDING_MULTIPLE;
+    const tensors: Batch['tensors'] = { state: createRowTensor(rows.length, [STATE_SIZE]) };
+    for (const [rowIndex, { hypothesis }] of rows.entries()) {
+        const context = await encoder.run({
+            token_ids: createIntegerTensor(hypothesis.sourceIds),
+            positions: createIntegerTensor([...hypothesis.sourceIds.keys()]),
+            padding: createIntegerTensor([paddedLength - hypothesis.sourceIds.length]),
+        });
+        for (const [name, { dims, data }] of Object.entries(context)) {
+            tensors[name] ??= createRowTensor(rows.length, dims);
+            getRow(tensors[name], rowIndex).set(data as Float32Array);
+        }
+    }
+    return { rows, tensors };
+}
+
+async function runDecoderStep(decoder: ModelSession, { rows, tensors }: Batch, scoredIds: number[]): Promise<void> {
+    const outputs = await decoder.run({
+        ...tensors,
+        token_ids: createIntegerTensor(rows.map(row => row.hypothesis.outputIds.at(-1) ?? END_TOKEN_ID)),
+        positions: createIntegerTensor(rows.map(row => row.hypothesis.outputIds.length)),
+        scored_ids: createIntegerTensor(scoredIds),
+    });
+    const bestIds = outputs.best_ids.data as Int32Array;
+    const nextState = outputs.next_state as RowTensor;
+    rows.forEach(({ hypothesis }, rowIndex) => {
+        const getScore = (tokenId: number): number => getRow(outputs.scores as RowTensor, rowIndex)[scoredIds.indexOf(tokenId)];
+        if (hypothesis.advance(bestIds[rowIndex], getScore) === 'repeat') {
+            getRow(nextState, rowIndex).set(getRow(tensors.state, rowIndex));
+        }
+    });
+    tensors.state = nextState;
+}
+
+function removeSettledRows({ rows, tensors }: Batch): void {
+    for (let rowIndex = rows.length - 1; rowIndex >= 0; rowIndex--) {
+        if (settleRow(rows[rowIndex])) {
+            rows[rowIndex] = rows[rows.length - 1];
+            rows.pop();
+            for (const [name, tensor] of Object.entries(tensors)) {
+                tensors[name] = removeRow(tensor, rowIndex);
+            }
+        }
+    }
+}
+
+/** Translates the jobs together with greedy decoding, and settles each one as soon as its sentence ends. */
+export async function decodeBatch(model: NeuralModel, jobs: SentenceJob[]): Promise<void> {
+    const rows = jobs.map(job => ({ job, hypothesis: new Hypothesis(job.input, model.tokenizer) })).filter(row => !settleRow(row));
+    // END_TOKEN_ID keeps the tensor from being empty.
+    const scoredIds = [END_TOKEN_ID, ...new Set(rows.flatMap(row => row.hypothesis.preferredIds))];
+    const batch = await encodeRows(model.encoder, rows);
+    while (batch.rows.length > 0) {
+        await runDecoderStep(model.decoder, batch, scoredIds);
+        removeSettledRows(batch);
+    }
+}
