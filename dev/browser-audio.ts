@@ -79,7 +79,6 @@ async function playWav(wav: Uint8Array, signal: AbortSignal): Promise<void> {
 export function createBrowserAudio(): AudioDevice {
     return {
         requestMicrophonePermission,
-        openPermissionSettings: async () => window.alert("Allow the microphone in the browser's site settings."),
         startRecording,
         playWav,
         releaseAudioFocus: async () => undefined,

@@ -10,7 +10,6 @@ export const RECORDING_SAMPLE_RATE = 16_000;
 export interface AudioDevice {
     /** Returns whether the app may record, and shows the system prompt when the user has not decided yet. */
     requestMicrophonePermission(): Promise<boolean>;
-    openPermissionSettings(): Promise<void>;
     /**
      * Resolves once the microphone is open, and releases it when `signal` aborts. `onChunk` receives about 100 ms at a time, at
      * RECORDING_SAMPLE_RATE unless the hardware lacks that rate.

@@ -10,7 +10,6 @@ import {
 } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
-import { Linking } from 'react-native';
 import { RECORDING_SAMPLE_RATE, type AudioDevice, type Waveform } from './audio';
 
 /**
@@ -98,8 +97,6 @@ export function createPhoneAudio(): AudioDevice {
 
     return {
         requestMicrophonePermission,
-
-        openPermissionSettings: () => Linking.openSettings(),
 
         startRecording(onChunk, signal) {
             recordingSignal = signal;

@@ -21,7 +21,6 @@ export interface FakeAudio extends AudioDevice {
     isPlaying: boolean;
     hasAudioFocus: boolean;
     playedWavs: Uint8Array[];
-    settingsOpenCount: number;
     /** Delivers a tone to the current recording. */
     emitAudio(seconds: number, amplitude?: number): void;
     finishPlayback(): void;
@@ -38,13 +37,8 @@ export function createFakeAudio(): FakeAudio {
         isPlaying: false,
         hasAudioFocus: false,
         playedWavs: [],
-        settingsOpenCount: 0,
 
         requestMicrophonePermission: async () => audio.isPermissionGranted,
-
-        async openPermissionSettings() {
-            audio.settingsOpenCount++;
-        },
 
         async startRecording(onChunk, signal) {
             if (audio.recordingError) {

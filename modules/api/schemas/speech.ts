@@ -13,4 +13,7 @@ export const synthesizeRequestSchema = z.object({
 });
 export type SynthesizeRequest = z.infer<typeof synthesizeRequestSchema>;
 
+export const MAX_RECORDING_SECONDS = 120;
+
+export const transcribeQuerySchema = z.object({ lang: languageSchema });
 export const transcribeResponseSchema = z.object({ text: z.string() });

@@ -1,0 +1,27 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Text } from '~/components/ui/text';
+import type { Language } from '~/modules/language';
+
+interface LiveTranscriptProps {
+    transcript: string;
+    lang: Language;
+    placeholder: string;
+}
+
+/** The transcript at a fixed height, so that the sheet does not move while the user speaks. It follows the end of a long one. */
+export function LiveTranscript({ transcript, lang, placeholder }: LiveTranscriptProps): ReactNode {
+    const scrollView = useRef<ScrollView>(null);
+    return (
+        <ScrollView
+            ref={scrollView}
+            nestedScrollEnabled
+            tabIndex={0}
+            className="h-[150px]"
+            onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}>
+            <Text size="2xl" tone={transcript ? 'default' : 'muted'} accessibilityLanguage={transcript ? lang : undefined}>
+                {transcript || placeholder}
+            </Text>
+        </ScrollView>
+    );
+}

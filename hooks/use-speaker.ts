@@ -1,0 +1,90 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useId, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { loadSettings } from '~/db/repositories/settings.repository';
+import { DEFAULT_SETTINGS } from '~/db/schemas/settings';
+import { hasErrorCode } from '~/modules/api/service-error';
+import { checkIsOnline } from '~/modules/connectivity';
+import type { Language } from '~/modules/language';
+import type { Services } from '~/modules/services';
+import { createSpeaker, type Speaker, type Utterance } from '~/modules/speech/speaker';
+import { showToast } from '~/modules/toast';
+import { useBackgroundEffect } from './use-background-effect';
+import { useServices } from './use-services';
+
+export interface SpeakOptions {
+    /** For speech that the user did not ask for with a tap: there is no notice when the phone is offline or the server has no voices. */
+    isAutomatic?: boolean;
+}
+
+export interface SpeakerControls {
+    /** Stops any other speech. A failure shows a toast. */
+    speakText(text: string, lang: Language, options?: SpeakOptions): void;
+    /** Stops the speech that this component started. */
+    stopSpeaking(): void;
+    /** What this component is speaking. */
+    utterance?: Utterance;
+    /** True while this component's utterance waits for its first audio. */
+    isLoading: boolean;
+}
+
+/** All components share one instance, so one sound plays at a time. */
+const speakersByServices = new WeakMap<Services, Speaker>();
+
+async function loadSpeechRate(): Promise<number> {
+    return (await loadSettings().catch(() => DEFAULT_SETTINGS)).speechRate;
+}
+
+export function getSpeaker(services: Services): Speaker {
+    const speaker =
+        speakersByServices.get(services) ??
+        createSpeaker({ audio: services.audio, service: services.translation, checkIsOnline, loadSpeechRate });
+    speakersByServices.set(services, speaker);
+    return speaker;
+}
+
+/** The speech stops when the component unmounts, its screen loses focus or the app goes to the background. Both functions are stable. */
+export function useSpeaker(): SpeakerControls {
+    const { i18n } = useTranslation();
+    const speaker = getSpeaker(useServices());
+    const ownerId = useId();
+    const utterance = useStore(speaker.store, state => (state.utterance?.ownerId === ownerId ? state.utterance : undefined));
+    const isLoading = useStore(speaker.store, state => state.utterance?.ownerId === ownerId && state.isLoading);
+    const hasLostFocus = useRef(false);
+
+    const speakText = useCallback(
+        (text: string, lang: Language, { isAutomatic = false }: SpeakOptions = {}) => {
+            // A translation can finish after its screen has closed.
+            if (hasLostFocus.current) {
+                return;
+            }
+            speaker.speakUtterance({ ownerId, text, lang }).catch((error: unknown) => {
+                const cause = (['offline', 'preparing', 'unavailable'] as const).find(code => hasErrorCode(error, code)) ?? 'failed';
+                if (!isAutomatic || cause === 'failed') {
+                    showToast({ message: i18n.t(`speech:speakError.${cause}`) });
+                }
+            });
+        },
+        [speaker, ownerId, i18n],
+    );
+
+    const stopSpeaking = useCallback(() => {
+        if (speaker.store.getState().utterance?.ownerId === ownerId) {
+            speaker.stopSpeaking();
+        }
+    }, [speaker, ownerId]);
+
+    useFocusEffect(
+        useCallback(() => {
+            hasLostFocus.current = false;
+            return () => {
+                hasLostFocus.current = true;
+                stopSpeaking();
+            };
+        }, [stopSpeaking]),
+    );
+    useBackgroundEffect(stopSpeaking, utterance !== undefined);
+
+    return { speakText, stopSpeaking, utterance, isLoading };
+}
