@@ -20,7 +20,7 @@ async function openWriter(path: string): Promise<FileWriter> {
     return { write: async bytes => handle.writeBytes(bytes), close: async () => handle.close() };
 }
 
-/** Keeps files in the document directory, which the system never purges. plugins/with-no-backup.js excludes it from backups. */
+/** Keeps files in the document directory, which the system never purges. The app config excludes it from backups. */
 export function createPhoneFileStore(): FileStore {
     return {
         readBytes: async path => getFile(path).bytes(),
