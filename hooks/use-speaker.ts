@@ -8,7 +8,7 @@ import { hasErrorCode } from '~/modules/api/service-error';
 import { checkIsOnline } from '~/modules/connectivity';
 import type { Language } from '~/modules/language';
 import type { Services } from '~/modules/services';
-import { createSpeaker, type Speaker, type Utterance } from '~/modules/speech/speaker';
+import { createSpeaker, type Speaker } from '~/modules/speech/speaker';
 import { showToast } from '~/modules/toast';
 import { useBackgroundEffect } from './use-background-effect';
 import { useServices } from './use-services';
@@ -23,10 +23,12 @@ export interface SpeakerControls {
     speakText(text: string, lang: Language, options?: SpeakOptions): void;
     /** Stops the speech that this component started. */
     stopSpeaking(): void;
-    /** What this component is speaking. */
-    utterance?: Utterance;
-    /** True while this component's utterance waits for its first audio. */
+}
+
+export interface ActiveSpeech {
+    /** True until the first audio plays. */
     isLoading: boolean;
+    stopSpeaking(): void;
 }
 
 /** All components share one instance, so one sound plays at a time. */
@@ -49,8 +51,7 @@ export function useSpeaker(): SpeakerControls {
     const { i18n } = useTranslation();
     const speaker = getSpeaker(useServices());
     const ownerId = useId();
-    const utterance = useStore(speaker.store, state => (state.utterance?.ownerId === ownerId ? state.utterance : undefined));
-    const isLoading = useStore(speaker.store, state => state.utterance?.ownerId === ownerId && state.isLoading);
+    const isSpeaking = useStore(speaker.store, state => state.utterance?.ownerId === ownerId);
     const hasLostFocus = useRef(false);
 
     const speakText = useCallback(
@@ -84,7 +85,15 @@ export function useSpeaker(): SpeakerControls {
             };
         }, [stopSpeaking]),
     );
-    useBackgroundEffect(stopSpeaking, utterance !== undefined);
+    useBackgroundEffect(stopSpeaking, isSpeaking);
 
-    return { speakText, stopSpeaking, utterance, isLoading };
+    return { speakText, stopSpeaking };
+}
+
+/** Returns the speech of `text` while it is read aloud, whichever component started it. */
+export function useActiveSpeech(text: string, lang: Language): ActiveSpeech | undefined {
+    const { store, stopSpeaking } = getSpeaker(useServices());
+    const isActive = useStore(store, ({ utterance }) => utterance?.text === text && utterance.lang === lang);
+    const isLoading = useStore(store, state => isActive && state.isLoading);
+    return isActive ? { isLoading, stopSpeaking } : undefined;
 }

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, type IconButtonLook } from '~/components/ui/icon-button';
 import { useIsOnline } from '~/hooks/use-connectivity';
-import { useSpeaker } from '~/hooks/use-speaker';
+import { useActiveSpeech, useSpeaker } from '~/hooks/use-speaker';
 import type { Language } from '~/modules/language';
 
 /** A longer text is not repeated in the button's accessibility label. */
@@ -17,13 +17,21 @@ interface SpeakButtonProps extends IconButtonLook {
 export function SpeakButton({ text, lang, color, ...look }: SpeakButtonProps): ReactNode {
     const { t } = useTranslation('speech');
     const isOnline = useIsOnline();
-    const { speakText, stopSpeaking, utterance, isLoading } = useSpeaker();
+    const { speakText, stopSpeaking } = useSpeaker();
+    const speech = useActiveSpeech(text, lang);
 
     useEffect(() => stopSpeaking, [stopSpeaking, text, lang]);
 
-    if (utterance) {
+    if (speech) {
         return (
-            <IconButton {...look} icon="stop" label={t('stopSpeaking')} color="primary-text" isLoading={isLoading} onPress={stopSpeaking} />
+            <IconButton
+                {...look}
+                icon="stop"
+                label={t('stopSpeaking')}
+                color="primary-text"
+                isLoading={speech.isLoading}
+                onPress={speech.stopSpeaking}
+            />
         );
     }
     return (
