@@ -1,6 +1,8 @@
-import { useNetInfo } from '@react-native-community/netinfo';
-import { isOnlineState } from '~/modules/connectivity';
+import { useEffect, useState } from 'react';
+import { subscribeToConnectivity } from '~/modules/connectivity';
 
 export function useIsOnline(): boolean {
-    return isOnlineState(useNetInfo());
+    const [isOnline, setIsOnline] = useState(true);
+    useEffect(() => subscribeToConnectivity(setIsOnline), []);
+    return isOnline;
 }

@@ -7,11 +7,16 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
  * An unknown state counts as online. `isInternetReachable` is ignored: it is false without the poll, and on a local network
  * that has the backend but no internet.
  */
-export function isOnlineState(state: NetInfoState): boolean {
+function isOnlineState(state: NetInfoState): boolean {
     return state.isConnected !== false;
 }
 
 /** Reads the network state from the operating system, for an action that is about to run. */
 export async function checkIsOnline(): Promise<boolean> {
     return isOnlineState(await NetInfo.refresh());
+}
+
+/** Calls `listener` with the current state and with each later one, which may be the same. Returns the function that unsubscribes. */
+export function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
+    return NetInfo.addEventListener(state => listener(isOnlineState(state)));
 }

@@ -1,5 +1,6 @@
 import type { Language } from '~/modules/language';
 import type { DictionaryEntry, Suggestion } from './schemas/dictionary';
+import type { Health } from './schemas/health';
 import type { OcrResponse } from './schemas/ocr';
 import type { PackManifest } from './schemas/offline-pack';
 import type { SynthesizeRequest } from './schemas/speech';
@@ -13,6 +14,7 @@ export interface TranslateOptions {
 
 /** The backend. Each method makes one request and rejects with a `ServiceError`. */
 export interface TranslationService {
+    checkHealth(): Promise<Health>;
     translate(request: TranslateRequest, options?: TranslateOptions): Promise<TranslateResponse>;
     lookup(word: string, lang: Language, signal?: AbortSignal): Promise<DictionaryEntry>;
     suggestWords(prefix: string, lang: Language, signal?: AbortSignal): Promise<Suggestion[]>;
