@@ -4,6 +4,7 @@ export default defineConfig({
     resolve: { alias: { '~': import.meta.dirname } },
     test: {
         include: ['test/**/*.test.ts'],
+        globalSetup: ['test/support/preview-server.ts'],
         testTimeout: 120_000,
         hookTimeout: 600_000,
         maxWorkers: 2,

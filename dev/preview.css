@@ -1,0 +1,18 @@
+/* Makes a browser's inputs and scroll bars behave like a phone's. */
+* {
+    scrollbar-width: none;
+}
+
+input,
+textarea {
+    outline: none;
+}
+
+textarea {
+    field-sizing: content;
+}
+
+/* Inter and Roboto are closer to a phone's system font than the fallback of a Linux desktop. */
+body [dir] {
+    font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, system-ui, sans-serif;
+}
