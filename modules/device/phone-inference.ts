@@ -3,8 +3,8 @@ import { AppState, NativeModules } from 'react-native';
 import type { FileStore } from './file-store';
 import { mapFeeds, type InferenceRuntime } from './inference';
 
-/** Further threads would spin between the decoder's short steps, at the cost of the battery. */
-export const PHONE_SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1 };
+/** Further threads would spin between the decoder's short steps and drain the battery. A memory pattern only suits fixed shapes. */
+const SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1, enableMemPattern: false };
 
 /**
  * Evaluating the package loads its native library, and is a fatal error without the native module. `import()` would defer that too, but
@@ -40,7 +40,7 @@ export function createPhoneInference(files: FileStore): InferenceRuntime {
         async createSession(graphPath) {
             // The binding strips `file://` but does not decode the rest. The runtime maps the weights file beside the graph by itself.
             const graphUri = decodeURI(await files.getUri(graphPath));
-            const session = await loadRuntime().InferenceSession.create(graphUri, PHONE_SESSION_OPTIONS);
+            const session = await loadRuntime().InferenceSession.create(graphUri, SESSION_OPTIONS);
             return { run: feeds => session.run(mapFeeds(feeds, removeByteOffset)), release: () => session.release() };
         },
         addMemoryPressureListener,
