@@ -1,42 +1,56 @@
 import { useCallback } from 'react';
-import { cacheEntry, dictionaryCacheCollection, findCachedEntry, getCacheId } from '~/db/repositories/dictionary-cache.repository';
+import { cacheEntry, dictionaryCacheCollection, findCachedEntry } from '~/db/repositories/dictionary-cache.repository';
 import { ignoreWriteError } from '~/db/storage-error';
 import type { DictionaryEntry } from '~/modules/api/schemas/dictionary';
 import type { Language } from '~/modules/language';
 import { useAsyncValue } from './use-async-value';
 import { useCollection } from './use-collection';
 import { useIsOnline } from './use-connectivity';
-import { useOfflinePack } from './use-offline-pack';
+import { useIsPackInstalled, useOfflinePack } from './use-offline-pack';
 import { useServices } from './use-services';
 
 export interface DictionaryLookup {
-    /** Undefined when neither the server, the cache nor the pack answered. An answer for an unknown word has no senses. */
+    /** Has at least one sense. */
     entry: DictionaryEntry | undefined;
     isLoading: boolean;
+    /** True when the server answered that it has no sense for the word. */
+    isUnknownWord: boolean;
+    retryLookup(): void;
 }
 
-/** Asks the server, then the cache, then the offline pack. A cached entry is shown while the server is being asked. */
+/** Returns the server's entry. While the request is pending, and when it fails, returns the cached entry or else the offline pack's. */
 export function useDictionaryEntry(word: string, lang: Language): DictionaryLookup {
     const { translation } = useServices();
     const offlinePack = useOfflinePack();
+    const isPackInstalled = useIsPackInstalled();
     const isOnline = useIsOnline();
-    const { records: cachedEntries } = useCollection(dictionaryCacheCollection);
+    const cache = useCollection(dictionaryCacheCollection);
 
-    const loadEntry = useCallback(
+    const fetchEntry = useCallback(
         async (signal: AbortSignal) => {
-            const fetchedEntry = isOnline ? await translation.lookup(word, lang, signal).catch(() => undefined) : undefined;
-            if (fetchedEntry && fetchedEntry.senses.length > 0) {
-                cacheEntry(word, fetchedEntry).catch(ignoreWriteError);
-                return fetchedEntry;
+            const entry = isOnline ? await translation.lookup(word, lang, signal).catch(() => undefined) : undefined;
+            if (entry && entry.senses.length > 0) {
+                cacheEntry(word, entry).catch(ignoreWriteError);
             }
-            const cachedEntry = await findCachedEntry(word, lang).catch(() => undefined);
-            return cachedEntry ?? (await offlinePack.lookupWord(word, lang).catch(() => undefined)) ?? fetchedEntry;
+            return entry;
         },
-        [isOnline, lang, offlinePack, translation, word],
+        [isOnline, lang, translation, word],
     );
-    const { value, isLoading } = useAsyncValue(loadEntry);
+    const readPackEntry = useCallback(
+        async () => (isPackInstalled ? offlinePack.lookupWord(word, lang).catch(() => undefined) : undefined),
+        [isPackInstalled, lang, offlinePack, word],
+    );
 
-    const cacheId = getCacheId(word, lang);
-    const entry = isLoading ? cachedEntries.find(({ id }) => id === cacheId) : value;
-    return { entry, isLoading: isLoading && !entry };
+    const serverLookup = useAsyncValue(fetchEntry);
+    const packLookup = useAsyncValue(readPackEntry);
+    const serverEntry = serverLookup.isLoading ? undefined : serverLookup.value;
+    const packEntry = packLookup.isLoading ? undefined : packLookup.value;
+    const isUnknownWord = serverEntry?.senses.length === 0;
+
+    return {
+        entry: (isUnknownWord ? undefined : serverEntry) ?? findCachedEntry(cache.records, word, lang) ?? packEntry,
+        isLoading: serverLookup.isLoading || packLookup.isLoading || cache.status === 'loading',
+        isUnknownWord,
+        retryLookup: serverLookup.reloadValue,
+    };
 }

@@ -5,28 +5,32 @@ import type { Language } from '~/modules/language';
 
 export const MAX_CACHED_ENTRIES = 200;
 
+const cachedEntrySchema = dictionaryEntrySchema.extend({ id: z.string(), query: z.string(), fetchedAt: z.iso.datetime() });
+type CachedEntry = z.infer<typeof cachedEntrySchema>;
+
 export const dictionaryCacheCollection = createCollection({
     name: 'dictionary-cache',
-    schema: dictionaryEntrySchema.extend({ id: z.string(), fetchedAt: z.iso.datetime() }),
+    schema: cachedEntrySchema,
     compareRecords: (first, second) => compareDescending(first.fetchedAt, second.fetchedAt),
     isCache: true,
 });
 
-/** `word` is the query, which may be an inflected form of the headword. */
-export function getCacheId(word: string, lang: Language): string {
-    return `${lang}:${word.trim().toLowerCase()}`;
+/** `query` may be an inflected form of the headword. */
+function getCacheId(query: string, lang: Language): string {
+    return `${lang}:${query.trim().toLowerCase()}`;
 }
 
-export function findCachedEntry(word: string, lang: Language): Promise<DictionaryEntry | undefined> {
-    return dictionaryCacheCollection.findRecord(getCacheId(word, lang));
+export function findCachedEntry(cachedEntries: readonly CachedEntry[], query: string, lang: Language): DictionaryEntry | undefined {
+    const id = getCacheId(query, lang);
+    return cachedEntries.find(entry => entry.id === id);
 }
 
 /** Evicts the least recently fetched entries beyond MAX_CACHED_ENTRIES. */
-export function cacheEntry(word: string, entry: DictionaryEntry): Promise<void> {
+export function cacheEntry(query: string, entry: DictionaryEntry): Promise<void> {
     return dictionaryCacheCollection.runExclusive(async (cachedEntries, writer) => {
-        const id = getCacheId(word, entry.lang);
+        const id = getCacheId(query, entry.lang);
         const otherIds = cachedEntries.map(cached => cached.id).filter(otherId => otherId !== id);
-        await writer.putRecords([{ ...entry, id, fetchedAt: new Date().toISOString() }]);
+        await writer.putRecords([{ ...entry, id, query: query.trim(), fetchedAt: new Date().toISOString() }]);
         await writer.deleteRecords(otherIds.slice(MAX_CACHED_ENTRIES - 1));
     });
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { articleSchema, exampleSchema, type Article, type DictionaryEntry, type Sense } from '~/modules/api/schemas/dictionary';
 import { cardStateSchema, createCard } from '~/modules/flashcards/leitner';
-import { languageSchema, type Language } from '~/modules/language';
+import { getOtherLanguage, languageSchema, type Language } from '~/modules/language';
 
 export const MAX_NOTE_LENGTH = 1000;
 
@@ -53,11 +53,15 @@ export function createFavorite(entry: DictionaryEntry, sense: Sense, now: Date):
     };
 }
 
-export function getFavoriteSide(favorite: NewFavorite, lang: Language): FavoriteSide {
+function getFavoriteSide(favorite: NewFavorite, lang: Language): FavoriteSide {
     const article = lang === 'nl' ? favorite.article : undefined;
     return lang === favorite.lang
         ? { word: favorite.word, lang, article, example: favorite.example?.src }
         : { word: favorite.translation, lang, article, example: favorite.example?.tgt };
+}
+
+export function getFavoriteSides(favorite: NewFavorite, firstLanguage: Language): [FavoriteSide, FavoriteSide] {
+    return [getFavoriteSide(favorite, firstLanguage), getFavoriteSide(favorite, getOtherLanguage(firstLanguage))];
 }
 
 export function formatWithArticle({ word, article }: { word: string; article?: Article }): string {

@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
-import { getOtherLanguage } from '~/modules/language';
-import { formatWithArticle, getFavoriteSide, type NewFavorite } from './favorite';
+import { formatWithArticle, getFavoriteSides, type NewFavorite } from './favorite';
 import { COLUMNS, escapeText, type Column } from './file-format';
 
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
@@ -12,9 +11,10 @@ const HEADER_LINES = ['#separator:Comma', '#html:false', `#tags column:${COLUMNS
 
 function buildRow(favorite: NewFavorite): (string | number)[] {
     const { lang, example, card } = favorite;
+    const [source, target] = getFavoriteSides(favorite, lang);
     const cells: Record<Column, string | number> = {
-        Word: escapeText(formatWithArticle(getFavoriteSide(favorite, lang))),
-        Translation: escapeText(formatWithArticle(getFavoriteSide(favorite, getOtherLanguage(lang)))),
+        Word: escapeText(formatWithArticle(source)),
+        Translation: escapeText(formatWithArticle(target)),
         Language: lang,
         Note: escapeText(favorite.note),
         Example: escapeText(example?.src ?? ''),

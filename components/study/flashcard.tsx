@@ -1,0 +1,66 @@
+import useMount from 'ahooks/lib/useMount';
+import { selectionAsync } from 'expo-haptics';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { WordWithArticle } from '~/components/dictionary/word-with-article';
+import { SpeakButton } from '~/components/speech/speak-button';
+import { Text } from '~/components/ui/text';
+import { formatWithArticle, getFavoriteSides, type Favorite } from '~/modules/favorites/favorite';
+import type { Language } from '~/modules/language';
+import { CardFace } from './card-face';
+
+interface FlashcardProps {
+    favorite: Favorite;
+    frontLanguage: Language;
+}
+
+export function Flashcard({ favorite, frontLanguage }: FlashcardProps): ReactNode {
+    const { t } = useTranslation('study');
+    const [isFlipped, setIsFlipped] = useState(false);
+    const [front, back] = getFavoriteSides(favorite, frontLanguage);
+
+    useMount(() => AccessibilityInfo.announceForAccessibility(front.word));
+
+    function flipCard(): void {
+        void selectionAsync();
+        AccessibilityInfo.announceForAccessibility(isFlipped ? front.word : formatWithArticle(back));
+        setIsFlipped(!isFlipped);
+    }
+
+    return (
+        <View className="flex-1">
+            <CardFace isVisible={!isFlipped} hiddenDegrees={180} onPress={flipCard}>
+                <Text size="display" weight="semibold" className="text-center">
+                    {front.word}
+                </Text>
+                <Text size="sm" tone="muted" className="text-center">
+                    {t('flipHint')}
+                </Text>
+            </CardFace>
+            <CardFace
+                isVisible={isFlipped}
+                hiddenDegrees={-180}
+                onPress={flipCard}
+                footer={<SpeakButton text={formatWithArticle(back)} lang={back.lang} />}>
+                <Text size="lg" tone="muted" className="text-center">
+                    {formatWithArticle(front)}
+                </Text>
+                <WordWithArticle word={back.word} article={back.article} size="display" className="text-center" />
+                {favorite.example && (
+                    <View className="mt-2">
+                        <Text className="text-center">{back.example}</Text>
+                        <Text tone="muted" className="text-center">
+                            {front.example}
+                        </Text>
+                    </View>
+                )}
+                {favorite.note !== '' && (
+                    <View className="mt-2 max-w-full self-center rounded-2xl bg-accent px-3.5 py-2">
+                        <Text size="sm">{favorite.note}</Text>
+                    </View>
+                )}
+            </CardFace>
+        </View>
+    );
+}

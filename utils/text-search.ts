@@ -1,0 +1,41 @@
+import { foldText } from './fold-text';
+
+/** A phone's keyboard types curly quotation marks where a translation has straight ones, so queries are split at both. */
+const TERM_SEPARATORS = /[\s'‘’"“”]+/;
+
+const MAX_EXCERPT_LENGTH = 160;
+/** How far into a line a match is still visible on a small phone. */
+const MAX_VISIBLE_MATCH_INDEX = 24;
+const CONTEXT_LENGTH = 8;
+
+export function getSearchTerms(query: string): string[] {
+    return foldText(query).split(TERM_SEPARATORS).filter(Boolean);
+}
+
+/** Returns a filter for the records that contain every term, ignoring case and accents. Each record's texts are folded once. */
+export function createRecordFilter<T extends object>(getTexts: (record: T) => string[]): (records: readonly T[], terms: string[]) => T[] {
+    const foldedTexts = new WeakMap<T, string>();
+
+    function getFoldedText(record: T): string {
+        let foldedText = foldedTexts.get(record);
+        if (foldedText === undefined) {
+            foldedText = foldText(getTexts(record).join('\n'));
+            foldedTexts.set(record, foldedText);
+        }
+        return foldedText;
+    }
+
+    return (records, terms) => records.filter(record => terms.every(term => getFoldedText(record).includes(term)));
+}
+
+/** Returns the start of `text` as one line, or the part with the first matching term when that would be out of view. */
+export function getExcerpt(text: string, terms: string[]): string {
+    const foldedText = terms.length > 0 ? foldText(text) : '';
+    const matchIndex = terms.map(term => foldedText.indexOf(term)).find(index => index >= 0) ?? 0;
+    const start = matchIndex > MAX_VISIBLE_MATCH_INDEX ? text.lastIndexOf(' ', matchIndex - CONTEXT_LENGTH) + 1 : 0;
+    const excerpt = text
+        .slice(start, start + MAX_EXCERPT_LENGTH)
+        .replace(/\s+/g, ' ')
+        .trim();
+    return start > 0 ? `…${excerpt}` : excerpt;
+}
