@@ -86,9 +86,9 @@ export function createContextResolver(wholeText: string, getCueMatcher: (cues: s
     }
 
     return (match, sentenceTokens) => {
-        const { when, unless, isDefault } = match.entry;
-        const supportDistance = getCueDistance(when, match, sentenceTokens);
-        const lacksRequiredCue = when !== undefined && !isDefault && supportDistance === Infinity;
+        const { when, hints, unless } = match.entry;
+        const supportDistance = getCueDistance(when ?? hints, match, sentenceTokens);
+        const lacksRequiredCue = when !== undefined && supportDistance === Infinity;
         return lacksRequiredCue || getCueDistance(unless, match, sentenceTokens) < supportDistance ? undefined : supportDistance;
     };
 }

@@ -37,6 +37,14 @@ function findDetachedVerbIndex(verb: PatternWord, tokens: Token[], firstIndex: n
     return undefined;
 }
 
+export function startsClause(tokens: Token[], index: number): boolean {
+    return tokens[index - 1]?.clauseIndex !== tokens[index].clauseIndex;
+}
+
+export function endsClause(tokens: Token[], index: number): boolean {
+    return tokens[index + 1]?.clauseIndex !== tokens[index].clauseIndex;
+}
+
 function captureWord(captures: Captures, word: PatternWord, token: Token): void {
     const formIndex = word.formIndexes.get(token.key) ?? 0;
     if (word.isContext) {
@@ -56,6 +64,12 @@ function matchPattern({ entry, pattern }: IndexedPattern, tokens: Token[], start
     const { words, detachedVerb } = pattern;
     const endIndex = startIndex + words.length - 1;
     if (startIndex < 0 || endIndex >= tokens.length || !words.every((word, offset) => matchesWord(word, tokens[startIndex + offset]))) {
+        return undefined;
+    }
+    if (
+        (pattern.requiresClauseStart && !startsClause(tokens, startIndex)) ||
+        (pattern.requiresClauseEnd && !endsClause(tokens, endIndex))
+    ) {
         return undefined;
     }
     const captures: Captures = { isInflected: false, verbFormIndex: 0, personIndex: 0, numbers: [] };

@@ -12,11 +12,12 @@ export interface GlossaryEntry {
     clause?: string;
     /** Target-language template for a match that is the whole segment. */
     segment?: string;
-    /** Cues that support the entry. One is required unless `isDefault` is set. */
+    /** Cues that support the entry, of which the text must have one. */
     when?: string;
-    /** Cues for another sense. The entry is rejected when one is nearer than every cue of `when`. */
+    /** Cues that support an entry that also applies without any. */
+    hints?: string;
+    /** Cues for another sense. The entry is rejected when one is nearer than every supporting cue. */
     unless?: string;
-    isDefault?: boolean;
 }
 
 export const PRONOUN_CASES = ['subject', 'object', 'possessive', 'reflexive'] as const;

@@ -24,6 +24,8 @@ export interface Pattern {
     hasJoinedVerb?: boolean;
     /** A period directly after the match belongs to the match. */
     isAbbreviation: boolean;
+    requiresClauseStart: boolean;
+    requiresClauseEnd: boolean;
     requiresQuestion: boolean;
 }
 
@@ -102,9 +104,14 @@ function joinParticle(particle: PatternWord, verb: PatternWord): PatternWord {
 
 /** Compiles `source` to one pattern for each combination of its optional words. */
 export function compilePatterns(source: string, language: Language, grammar: Grammar): Pattern[] {
-    const flags = { isAbbreviation: source.endsWith('.'), requiresQuestion: source.endsWith('?') };
+    const flags = {
+        isAbbreviation: source.includes('.'),
+        requiresClauseStart: source.startsWith('^'),
+        requiresClauseEnd: source.includes('$'),
+        requiresQuestion: source.endsWith('?'),
+    };
     let variants: PatternWord[][] = [[]];
-    for (const wordSource of source.replace(/[,?]/g, '').split(/[ -]+/)) {
+    for (const wordSource of source.replace(/[$?^]/g, '').split(/[ -]+/)) {
         const word = compileWord(wordSource, language, grammar);
         const extendedVariants = variants.map(words => [...words, word]);
         variants = wordSource.startsWith('(') ? [...variants, ...extendedVariants] : extendedVariants;
@@ -124,7 +131,7 @@ export function compilePatterns(source: string, language: Language, grammar: Gra
 
 export function matchesWord(word: PatternWord, token: Token): boolean {
     if (word.kind === 'number') {
-        return /^\d[\d.,:]*$/.test(token.text);
+        return /\d/.test(token.text);
     }
     return word.formIndexes.has(token.key) && (!word.requiresUpperCase || token.text === token.text.toUpperCase());
 }

@@ -1,7 +1,10 @@
-import type { Match } from './find-matches';
+import { endsClause, type Match, startsClause } from './find-matches';
 import type { Grammar } from './glossary-data';
 import { renderTemplate } from './template';
 import type { Token } from './tokenize';
+
+/** Characters between the words of a match that a replacement would lose. */
+const SIGNIFICANT_SYMBOL = /[\p{Sc}\p{So}()[\]"“”]/u;
 
 export interface TokenizedSentence {
     text: string;
@@ -15,13 +18,6 @@ export interface Replacement {
     text: string;
     /** Whether `text` is in the target language, and not a rewording in the source language. */
     isTranslation: boolean;
-}
-
-function coversClause({ firstIndex, lastIndex }: Match, tokens: Token[]): boolean {
-    return (
-        tokens[firstIndex - 1]?.clauseIndex !== tokens[firstIndex].clauseIndex &&
-        tokens[lastIndex + 1]?.clauseIndex !== tokens[lastIndex].clauseIndex
-    );
 }
 
 function getCharacterRange(match: Match, { text, tokens }: TokenizedSentence): { start: number; end: number } {
@@ -55,20 +51,22 @@ export function getReplacements(match: Match, sentence: TokenizedSentence, gramm
     const translate = (template: string): Replacement[] => [
         { ...range, text: renderTemplate(template, match.captures, grammar), isTranslation: true },
     ];
-    if (match.pattern.requiresQuestion && !sentence.text.includes('?', range.end)) {
+    const lacksQuestionMark = match.pattern.requiresQuestion && !sentence.text.includes('?', range.end);
+    if (lacksQuestionMark || SIGNIFICANT_SYMBOL.test(sentence.text.slice(range.start, range.end))) {
         return [];
     }
     if (segment !== undefined && match.firstIndex === 0 && match.lastIndex === sentence.tokens.length - 1) {
         return translate(segment);
     }
-    if (clause !== undefined && coversClause(match, sentence.tokens)) {
+    if (clause !== undefined && startsClause(sentence.tokens, match.firstIndex) && endsClause(sentence.tokens, match.lastIndex)) {
         return translate(clause);
     }
     if (match.crossesClauses) {
         return [];
     }
     if (description !== undefined) {
-        return [{ ...range, text: `${sentence.text.slice(range.start, range.end)} (${description})`, isTranslation: true }];
+        const name = sentence.text.slice(range.start, range.end);
+        return [{ ...range, text: `${name} (${renderTemplate(description, match.captures, grammar)})`, isTranslation: true }];
     }
     if (term !== undefined) {
         return translate(term);
