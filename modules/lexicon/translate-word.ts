@@ -1,0 +1,25 @@
+import type { TranslateRequest } from '~/modules/api/schemas/translate';
+import { matchesFormality } from '~/modules/translator/formality/detect-formality';
+import { getInitialCase, matchLetterCase } from '~/modules/translator/letter-case';
+import { findWord } from './find-word';
+import { splitPunctuation } from './lookup-keys';
+import type { ShardReader } from './shard-reader';
+import { isSingleWord } from './single-word';
+
+/** The marks of a handle, hashtag, path or file extension, which is not a word to translate. */
+const IDENTIFIER_PREFIX = /[@#/\\_.]$/;
+
+/** Translates an uninflected word whose first sense is clearly the common one. Any other word needs the model. */
+export async function translateWord(reader: ShardReader, { text, source, formality }: TranslateRequest): Promise<string | undefined> {
+    const { leading, content, trailing } = splitPunctuation(text);
+    const match = isSingleWord(text) && !IDENTIFIER_PREFIX.test(leading) ? await findWord(reader, content, source) : undefined;
+    if (!match?.isClear) {
+        return undefined;
+    }
+    const [, , , [[translation]]] = match.entries[0];
+    if (source === 'en' && !matchesFormality(translation, formality)) {
+        return undefined;
+    }
+    // A lower-case source keeps the dictionary's capitals: "maandag" is "Monday".
+    return leading + (getInitialCase(content) === 'upper' ? matchLetterCase(content, translation) : translation) + trailing;
+}

@@ -1,0 +1,50 @@
+import type { Language } from '~/modules/language';
+import type { Agreement, PersonForms } from '../lexicon-format';
+import type { GlossedUnit } from './choose-glosses';
+
+/** The subject pronouns of the source language, in the order of `PersonForms`. */
+const SUBJECT_PRONOUNS: Record<Language, string[][]> = {
+    en: [['i'], ['you'], ['he', 'she', 'it'], ['we', 'they']],
+    nl: [['ik'], ['je', 'jij', 'u'], ['hij', 'men'], ['we', 'wij', 'jullie']],
+};
+const NEUTER_DETERMINERS = new Map(Object.entries({ de: 'het', deze: 'dit', die: 'dat', onze: 'ons', elke: 'elk', welke: 'welk' }));
+const INDEFINITE_DETERMINERS = ['een', 'geen', 'elke', 'welke'];
+const PERFECT_OR_PASSIVE_AUXILIARY = /(?:\b(?:have|has|had|am|is|are|was|were|be|been)(?:n't)?|'ve)$/;
+
+/** Returns the agreement of the noun that the determiner or adjective at `index` modifies. */
+function findModifiedNoun(units: GlossedUnit[], index: number): Agreement | undefined {
+    const head = units.slice(index + 1).find(unit => unit.gloss?.[1] !== 'adjective');
+    return head?.separator === ' ' && head.gloss?.[1] === 'noun' ? (head.gloss[2] ?? {}) : undefined;
+}
+
+function conjugateVerb(persons: PersonForms, units: GlossedUnit[], index: number, lang: Language): string | undefined {
+    const findPerson = (unit: GlossedUnit | undefined): number =>
+        SUBJECT_PRONOUNS[lang].findIndex(pronouns => pronouns.includes(unit?.spelling ?? ''));
+    const isInverted = lang === 'nl' || index <= 1;
+    return persons[findPerson(units[index - 1])] ?? (isInverted ? persons[findPerson(units[index + 1])] : undefined);
+}
+
+/** Returns the gloss of `units[index]` in the form that agrees with its subject or noun. `lang` is the source language. */
+export function applyAgreement(units: GlossedUnit[], index: number, lang: Language): string | undefined {
+    const { gloss } = units[index];
+    if (!gloss) {
+        return undefined;
+    }
+    const [text, partOfSpeech, { attributive, persons, participle } = {}] = gloss;
+    const precedingUnits = units.slice(Math.max(0, index - 2), index);
+    if (participle && precedingUnits.some(unit => PERFECT_OR_PASSIVE_AUXILIARY.test(unit.spelling))) {
+        return participle;
+    }
+    if (persons) {
+        return conjugateVerb(persons, units, index, lang) ?? text;
+    }
+    if (text === 'a') {
+        return /^(?:[aeio]|u(?!ni|s)|hour)/i.test(units[index + 1]?.gloss?.[0] ?? '') ? 'an' : text;
+    }
+    const noun = findModifiedNoun(units, index);
+    if (partOfSpeech === 'determiner' && noun?.article === 'het' && lang === 'en') {
+        return NEUTER_DETERMINERS.get(text) ?? text;
+    }
+    const isIndefinite = precedingUnits.some(unit => INDEFINITE_DETERMINERS.includes(unit.gloss?.[0] ?? ''));
+    return attributive && noun && !(noun.article === 'het' && isIndefinite) ? attributive : text;
+}

@@ -1,0 +1,107 @@
+import type { Language } from '~/modules/language';
+import type { GlossaryPiece } from '~/modules/translator/glossary/glossary';
+import { findWord, findWordInShard } from '../find-word';
+import type { Gloss, WordShard } from '../lexicon-format';
+import { findWords, getWordKey } from '../lookup-keys';
+import type { ShardReader } from '../shard-reader';
+import { joinCompoundGlosses, splitCompound } from '../split-compound';
+
+const MAX_PHRASE_WORD_COUNT = 6;
+
+/** A word or phrase of the source. It stays as it is when it has neither `fixedTranslation` nor `glosses`. */
+export interface Unit {
+    /** The spaces and punctuation between the previous unit and this one. */
+    separator: string;
+    source: string;
+    glosses: Gloss[];
+    /** Whether the dictionary writes the word with a capital, as it does "Monday". */
+    hasCapital?: boolean;
+    fixedTranslation?: string;
+}
+
+/** Words that only spaces separate. */
+interface WordRun {
+    separator: string;
+    words: string[];
+}
+
+function splitIntoRuns(text: string): { runs: WordRun[]; trailing: string } {
+    const runs: WordRun[] = [];
+    let offset = 0;
+    for (const word of findWords(text)) {
+        const separator = text.slice(offset, word.start);
+        if (separator === ' ' && runs.length > 0) {
+            runs[runs.length - 1].words.push(word.text);
+        } else {
+            runs.push({ separator, words: [word.text] });
+        }
+        offset = word.end;
+    }
+    return { runs, trailing: text.slice(offset) };
+}
+
+type Match = Omit<Unit, 'separator'>;
+
+function matchPhrase(shard: WordShard, source: string): Match | undefined {
+    const match = findWordInShard(shard, source);
+    if (!match?.glosses.length) {
+        return undefined;
+    }
+    const [[headword]] = match.entries;
+    return { source, glosses: match.glosses, hasCapital: headword !== headword.toLowerCase() };
+}
+
+async function glossUnknownWord(reader: ShardReader, word: string, lang: Language): Promise<Gloss[]> {
+    if (lang === 'en') {
+        return (await findWord(reader, word.replace(/['’]s$/, ''), lang))?.glosses ?? [];
+    }
+    const parts = await splitCompound(reader, word);
+    return parts ? [joinCompoundGlosses(parts)] : [];
+}
+
+/** Matches the start of `words`, and returns the words that remain. */
+async function matchNextUnit(reader: ShardReader, words: string[], lang: Language): Promise<[Match, string[]]> {
+    const [firstWord] = words;
+    const shard = await reader.readWordShard(getWordKey(firstWord), lang);
+    for (let wordCount = Math.min(words.length, MAX_PHRASE_WORD_COUNT); wordCount > 1; wordCount--) {
+        const phrase = matchPhrase(shard, words.slice(0, wordCount).join(' '));
+        if (phrase) {
+            return [phrase, words.slice(wordCount)];
+        }
+    }
+    // The particle of a Dutch separable verb ends the clause: "ik bel je morgen op".
+    const separatedVerb = lang === 'nl' && words.length > 2 && matchPhrase(shard, `${firstWord} ${words[words.length - 1]}`);
+    if (separatedVerb && separatedVerb.glosses.every(([, partOfSpeech]) => partOfSpeech === 'verb')) {
+        return [separatedVerb, words.slice(1, -1)];
+    }
+    const word = matchPhrase(shard, firstWord) ?? { source: firstWord, glosses: await glossUnknownWord(reader, firstWord, lang) };
+    return [word, words.slice(1)];
+}
+
+/** Splits a sentence into units, the longest phrase first. `trailing` is the text after the last unit. */
+export async function matchUnits(
+    reader: ShardReader,
+    pieces: GlossaryPiece[],
+    lang: Language,
+): Promise<{ units: Unit[]; trailing: string }> {
+    const units: Unit[] = [];
+    let pendingSeparator = '';
+    for (const piece of pieces) {
+        if (piece.translation !== undefined) {
+            units.push({ separator: pendingSeparator, source: piece.text, glosses: [], fixedTranslation: piece.translation });
+            pendingSeparator = '';
+            continue;
+        }
+        const { runs, trailing } = splitIntoRuns(pendingSeparator + piece.text);
+        for (let { separator, words } of runs) {
+            while (words.length > 0) {
+                const [match, remainingWords] = await matchNextUnit(reader, words, lang);
+                units.push({ ...match, separator });
+                separator = ' ';
+                words = remainingWords;
+            }
+        }
+        pendingSeparator = trailing;
+    }
+    return { units, trailing: pendingSeparator };
+}

@@ -1,0 +1,43 @@
+import { getOtherLanguage, type Language } from '~/modules/language';
+import type { EntryRow, GrammarRow, SenseRow } from '~/modules/lexicon/lexicon-format';
+import type { Lexeme, Link, SentencePair } from './build-types';
+
+/** The first senses get two examples, and the others one. */
+const MAIN_SENSE_COUNT = 2;
+const MAX_SHARED_WORD_RATIO = 0.5;
+
+function encodeGrammar({ article, paradigm }: Pick<Lexeme, 'article' | 'paradigm'>): GrammarRow {
+    const row: GrammarRow = [article ?? '', paradigm.plural ?? '', paradigm.past ?? '', paradigm.participle ?? ''];
+    return row.slice(0, row.findLastIndex(Boolean) + 1) as GrammarRow;
+}
+
+function areSimilar(left: string, right: string): boolean {
+    const [leftWords, rightWords] = [left, right].map(sentence => sentence.toLowerCase().split(/\W+/).filter(Boolean));
+    return leftWords.filter(word => rightWords.includes(word)).length > MAX_SHARED_WORD_RATIO * leftWords.length;
+}
+
+function chooseExamples(link: Link, senseIndex: number): SentencePair[] {
+    const [best, ...others] = link.examples.map(example => example.pair);
+    const second = senseIndex < MAIN_SENSE_COUNT && others.find(pair => !areSimilar(pair.en, best.en) && !areSimilar(pair.nl, best.nl));
+    return [best, second].filter(pair => !!pair);
+}
+
+/** `senses` is ranked and not empty. */
+export function encodeEntry(senses: Link[], lang: Language, ipa: Map<string, string>): EntryRow {
+    const target = getOtherLanguage(lang);
+    const headword = senses[0].lexemes[lang];
+    const senseRows = senses.map((link, index): SenseRow => {
+        const { article } = link.lexemes[lang];
+        const examples = chooseExamples(link, index).map((pair): [string, string] => [pair[lang], pair[target]]);
+        const row: SenseRow = [link.lemmas[target], link.partOfSpeech, encodeGrammar(link.lexemes[target]), examples];
+        const labels = { headwordArticle: article === headword.article ? undefined : article, register: link.register };
+        if (labels.headwordArticle || labels.register) {
+            row.push(labels);
+        }
+        return row;
+    });
+    // A word that is first something else has the article of its noun only when that noun is common: "weer", "het weer".
+    const article = headword.article ?? senses.find(link => link.partOfSpeech === 'noun' && link.coreRanks)?.lexemes[lang].article;
+    const transcription = ipa.get(headword.lemma) ?? ipa.get(headword.lemma.toLowerCase()) ?? '';
+    return [headword.lemma, transcription, encodeGrammar({ article, paradigm: headword.paradigm }), senseRows];
+}
