@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '~/components/ui/icon-button';
-import { Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 import { navigateBack } from './navigate-back';
-
-const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
     title: string;
@@ -25,7 +23,7 @@ export function ScreenHeader({ title, right, onBack = navigateBack }: ScreenHead
                     size="xl"
                     weight="semibold"
                     numberOfLines={1}
-                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                     className="shrink">
                     {title}
                 </Text>

@@ -2,9 +2,7 @@ import classNames from 'classnames';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SpringPressable } from './spring-pressable';
-import { Text } from './text';
-
-const MAX_LABEL_FONT_SCALE = 1.4;
+import { MAX_CONTROL_FONT_SCALE, Text } from './text';
 
 interface SegmentedControlProps<Value extends string> {
     /** What a screen reader calls the group. */
@@ -51,7 +49,7 @@ export function SegmentedControl<Value extends string>({
                             size="sm"
                             weight="medium"
                             tone={isSelected ? 'white' : 'default'}
-                            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                             className="text-center">
                             {option.label}
                         </Text>

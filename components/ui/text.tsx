@@ -3,6 +3,8 @@ import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
+/** The limit for titles and labels in a bar, which cannot wrap. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
 
 const SIZE_CLASSES = { sm: 'text-sm', base: 'text-base', lg: 'text-lg', xl: 'text-xl', '2xl': 'text-2xl', display: 'text-display' };
 const WEIGHT_CLASSES = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };

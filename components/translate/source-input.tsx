@@ -1,0 +1,42 @@
+import classNames from 'classnames';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { TextInput } from '~/components/ui/text-input';
+import type { Language } from '~/modules/language';
+import { isLongText } from './text-length';
+
+/** Five lines. Beyond them the input scrolls, so the result stays in view. */
+const MAX_HEIGHT = { shortText: 148, longText: 138 };
+const EXPANDED_WINDOW_FRACTION = 0.42;
+
+interface SourceInputProps {
+    text: string;
+    language: Language;
+    isExpanded: boolean;
+    autoFocus: boolean;
+    onChangeText: (text: string) => void;
+}
+
+/** It has no `maxLength`, which would silently cut pasted text. */
+export function SourceInput({ text, language, isExpanded, autoFocus, onChangeText }: SourceInputProps): ReactNode {
+    const { t } = useTranslation('translate');
+    const windowHeight = useWindowDimensions().height;
+    const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+    const isLong = isLongText(text);
+    const compactHeight = isLong ? MAX_HEIGHT.longText : MAX_HEIGHT.shortText;
+
+    return (
+        <TextInput
+            multiline
+            aria-label={t('source.label')}
+            placeholder={t(`source.placeholder.${language}`)}
+            value={text}
+            autoFocus={autoFocus}
+            onChangeText={onChangeText}
+            className={classNames('mx-gutter px-0 py-1', isLong ? 'text-lg' : 'text-xl', isKeyboardVisible ? 'min-h-9' : 'min-h-[92px]')}
+            style={{ maxHeight: isExpanded && !isKeyboardVisible ? windowHeight * EXPANDED_WINDOW_FRACTION : compactHeight }}
+        />
+    );
+}
