@@ -1,5 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-const nativeWindOptions = require('./theme/nativewind-options');
+const { createMetroConfig } = require('./scripts/create-metro-config');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), nativeWindOptions);
+module.exports = createMetroConfig(__dirname);

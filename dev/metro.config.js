@@ -1,9 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-const nativeWindOptions = require('../theme/nativewind-options');
+const { createMetroConfig } = require('../scripts/create-metro-config');
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.dirname(__dirname)];
-
-module.exports = withNativeWind(config, nativeWindOptions);
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,25 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const ROOT_DIRECTORY = path.dirname(__dirname);
+
+/** The backend and the tests write thousands of files to .data and .cache. NativeWind's own .cache is inside node_modules. */
+const DATA_DIRECTORY_PATTERN = new RegExp(`^${ROOT_DIRECTORY.replace(/\W/g, '\\$&')}[\\\\/]\\.(data|cache)\\b`);
+
+/** Returns the Metro configuration of the Expo project in `projectDirectory`: the app or its browser preview. */
+function createMetroConfig(projectDirectory) {
+    const config = getDefaultConfig(projectDirectory);
+    config.watchFolders = [ROOT_DIRECTORY];
+    config.resolver.blockList = [config.resolver.blockList, DATA_DIRECTORY_PATTERN].flat();
+
+    return withNativeWind(config, {
+        input: path.join(ROOT_DIRECTORY, 'theme', 'global.css'),
+        configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.js'),
+        // NativeWind's default of 14 would shrink `h-11` from 44 px to 38.5 px on a phone.
+        inlineRem: 16,
+        disableTypeScriptGeneration: true,
+    });
+}
+
+module.exports = { createMetroConfig };
