@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { cacheEntry, dictionaryCacheCollection, findCachedEntry } from '~/db/repositories/dictionary-cache.repository';
 import { ignoreWriteError } from '~/db/storage-error';
 import type { DictionaryEntry } from '~/modules/api/schemas/dictionary';
+import { checkIsOnline } from '~/modules/connectivity';
 import type { Language } from '~/modules/language';
 import { useAsyncValue } from './use-async-value';
 import { useCollection } from './use-collection';
@@ -28,7 +29,10 @@ export function useDictionaryEntry(word: string, lang: Language): DictionaryLook
 
     const fetchEntry = useCallback(
         async (signal: AbortSignal) => {
-            const entry = isOnline ? await translation.lookup(word, lang, signal).catch(() => undefined) : undefined;
+            if (!isOnline || !(await checkIsOnline())) {
+                return undefined;
+            }
+            const entry = await translation.lookup(word, lang, signal).catch(() => undefined);
             if (entry && entry.senses.length > 0) {
                 cacheEntry(word, entry).catch(ignoreWriteError);
             }

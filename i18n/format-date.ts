@@ -14,7 +14,7 @@ function formatDate(timestamp: string, pattern: string): string {
 export function formatDay(timestamp: string, now: Date): string {
     const dayCount = differenceInCalendarDays(now, timestamp);
     if (dayCount === 0 || dayCount === 1) {
-        return i18n.t(dayCount === 0 ? 'history:today' : 'history:yesterday');
+        return i18n.t(dayCount === 0 ? 'today' : 'yesterday');
     }
     const day = formatDate(timestamp, isSameYear(now, timestamp) ? 'EEEE d MMMM' : 'd MMMM yyyy');
     return day[0].toUpperCase() + day.slice(1);

@@ -7,7 +7,7 @@ import type { CollectionView } from '~/hooks/use-collection';
 
 /** The loading or error state of a collection that is not ready. */
 export function CollectionPlaceholder({ collection }: { collection: CollectionView<unknown> }): ReactNode {
-    const { t } = useTranslation(['history', 'common']);
+    const { t } = useTranslation();
     if (collection.status === 'failed') {
         return (
             <EmptyState
@@ -15,7 +15,7 @@ export function CollectionPlaceholder({ collection }: { collection: CollectionVi
                 icon="alert-circle-outline"
                 title={t('storage.failedTitle')}
                 message={t('storage.failedMessage')}
-                action={{ label: t('common:retry'), onPress: collection.retryLoad }}
+                action={{ label: t('retry'), onPress: collection.retryLoad }}
             />
         );
     }

@@ -25,7 +25,7 @@ interface SearchableListProps<T> {
 /** The records of a collection below a search field, with the loading, error and empty states. */
 export function SearchableList<T extends { id: string }>(props: SearchableListProps<T>): ReactNode {
     const { collection, matches, query, onChangeQuery, renderItem, emptyState, noMatchesState } = props;
-    const { t } = useTranslation('history');
+    const { t } = useTranslation();
     const listRef = useRef<FlatList<T>>(null);
 
     function changeQuery(newQuery: string): void {

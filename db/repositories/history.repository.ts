@@ -1,10 +1,9 @@
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { compareDescending, createCollection, type CollectionWriter } from '~/db/collection';
-import { isPhotoTranslation, translationSchema, type NewTranslation, type Translation } from '~/db/schemas/translation';
+import { isPhotoTranslation, MAX_HISTORY_SIZE, translationSchema, type NewTranslation, type Translation } from '~/db/schemas/translation';
 import type { Language } from '~/modules/language';
 import { createId } from '~/utils/create-id';
 
-export const MAX_HISTORY_SIZE = 500;
 const DUPLICATE_WINDOW_MS = 60_000;
 
 export interface SavedTranslation {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { languageSchema } from '~/modules/language';
 
+export const MAX_HISTORY_SIZE = 500;
+
 export const translationSchema = z.object({
     id: z.string(),
     sourceLang: languageSchema,
