@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Button } from '~/components/ui/button';
 import { EmptyState } from '~/components/ui/empty-state';
 import type { IconName } from '~/components/ui/icon';
+import { useAnnouncement } from '~/hooks/use-announcement';
 import type { VoiceInputError } from '~/modules/speech/voice-input';
 import { MicrophoneExplainer } from './microphone-explainer';
 
@@ -28,7 +28,7 @@ export function VoiceErrorState({ error, onRetry, onKeepTranscript }: VoiceError
     const title = t(`voiceError.${error}.title`);
     const message = t(`voiceError.${error}.message`);
 
-    useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`), [title, message]);
+    useAnnouncement(`${title}. ${message}`);
 
     if (error === 'permissionDenied') {
         return (

@@ -40,6 +40,7 @@ async function openMicrophone(onChunk: (chunk: Waveform) => void, signal: AbortS
     if (signal.aborted) {
         return;
     }
+    // eslint-disable-next-line import/namespace -- The linter resolves AudioModule to its web file, which has no AudioStream.
     const stream = new AudioModule.AudioStream({ sampleRate: RECORDING_SAMPLE_RATE, channels: 1, encoding: 'float32' });
     const subscription = stream.addListener('audioStreamBuffer', buffer => onChunk(convertToWaveform(buffer)));
     const closeMicrophone = (): void => {

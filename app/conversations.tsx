@@ -1,0 +1,1 @@
+export { PastConversationsScreen as default } from '~/components/conversation/past-conversations-screen';
