@@ -7,5 +7,10 @@ export type Box = z.infer<typeof boxSchema>;
 export const textBlockSchema = z.object({ text: z.string(), box: boxSchema });
 export type TextBlock = z.infer<typeof textBlockSchema>;
 
-export const ocrResponseSchema = z.object({ text: z.string(), blocks: z.array(textBlockSchema) });
+/** The clockwise turn, in degrees, that makes the text of an image upright. */
+export const rotationSchema = z.literal([0, 90, 180, 270]);
+export type Rotation = z.infer<typeof rotationSchema>;
+
+/** `text` is the text of `blocks`, in reading order and separated by blank lines. A block has no blank line. */
+export const ocrResponseSchema = z.object({ text: z.string(), blocks: z.array(textBlockSchema), rotation: rotationSchema.optional() });
 export type OcrResponse = z.infer<typeof ocrResponseSchema>;
