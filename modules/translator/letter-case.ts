@@ -4,7 +4,11 @@ const CONSECUTIVE_CAPITALS = /\p{Lu}{2}/u;
 /** The letter that carries a sentence's capital. Dutch capitalizes "ij" as one letter, and skips a clitic as in "'s Ochtends". */
 const INITIAL_LETTER = /^((?:[^\p{L}\d]*['’][stnk][ -])?[^\p{L}\d]*)(ij|IJ|Ij|\p{L})/u;
 /** A first word whose capital does not depend on its position: "I", an acronym, or a name such as "McDonald". */
-const FIXED_CAPITAL = /^[^\p{L}\d]*(?:I(?!\p{L})|(?!IJ\p{Ll})\p{Lu}\p{Ll}*[\p{Lu}\d])/u;
+const FIXED_CAPITAL = /^(?:I$|(?!IJ\p{Ll})\p{Lu}\p{Ll}*[\p{Lu}\d])/u;
+const ENGLISH_PROPER_NOUN =
+    /^(?:(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|January|February|March|April|June|July|August|(?:Septem|Octo|Novem|Decem)ber|Dutch|English|Flemish|French|German|Netherlands|Christmas|Easter)$/;
+const FIRST_WORD = /[\p{L}\d]+/u;
+const WORD = /[\p{L}\d]+/gu;
 
 export function hasLetters(text: string): boolean {
     return LETTER.test(text);
@@ -27,10 +31,13 @@ export function capitalizeInitial(text: string): string {
     return text.replace(INITIAL_LETTER, (_, prefix: string, letter: string) => prefix + letter.toUpperCase());
 }
 
-export function lowerCaseInitial(text: string): string {
-    return FIXED_CAPITAL.test(text)
-        ? text
-        : text.replace(INITIAL_LETTER, (_, prefix: string, letter: string) => prefix + letter.toLowerCase());
+/** Lower-cases the initial of `translation`, unless its first word always has a capital or is a name in `source`. */
+function lowerCaseInitial(translation: string, source: string): string {
+    const firstWord = FIRST_WORD.exec(translation)?.[0] ?? '';
+    if (FIXED_CAPITAL.test(firstWord) || ENGLISH_PROPER_NOUN.test(firstWord) || source.match(WORD)?.includes(firstWord)) {
+        return translation;
+    }
+    return translation.replace(INITIAL_LETTER, (_, prefix: string, letter: string) => prefix + letter.toLowerCase());
 }
 
 /** Returns `translation` in the letter case of `source`: all capitals, an initial capital, or a lower-case initial. */
@@ -42,5 +49,5 @@ export function matchLetterCase(source: string, translation: string): string {
     if (initialCase === undefined) {
         return translation;
     }
-    return initialCase === 'upper' ? capitalizeInitial(translation) : lowerCaseInitial(translation);
+    return initialCase === 'upper' ? capitalizeInitial(translation) : lowerCaseInitial(translation, source);
 }

@@ -25,7 +25,7 @@ export interface SegmentedText {
 
 const MAX_SENTENCE_LENGTH = 500;
 /** Text without punctuation is usually several sentences, of which the model drops some. */
-const MAX_UNPUNCTUATED_LENGTH = 160;
+const MAX_UNPUNCTUATED_LENGTH = 240;
 
 function splitLongSentence(sentence: string, language: Language): TextRange[] {
     const isPunctuated = sentence.includes(', ') || (sentence.length <= MAX_SENTENCE_LENGTH && /[.!?]/.test(sentence.slice(-3)));

@@ -2,7 +2,7 @@ import type { Language } from '~/modules/language';
 import { createWordSet } from '~/modules/translator/word-set';
 import { isContinuationWord, startsWithSentenceOpener } from './function-words';
 import { getTextAfter, getWordBefore } from './neighbor-words';
-import { alignToCodePoint, trimRange, type TextRange } from './text-range';
+import { trimRange, type TextRange } from './text-range';
 
 const CONJUNCTIONS: Record<Language, ReadonlySet<string>> = {
     en: createWordSet('but because although while whereas so then however unless when if'),
@@ -29,29 +29,37 @@ function rateSplitPoint(previousWord: string, nextText: string, language: Langua
     return commaRating + (WEAK_CLAUSE_OPENERS[language].has(nextWord) ? 2 : 1);
 }
 
-/** Returns the offset of the best split point from `minIndex` to `maxIndex`. Without whitespace there, it is a code point boundary. */
-function findSplitIndex(text: string, minIndex: number, maxIndex: number, language: Language): number {
-    let best = { index: alignToCodePoint(text, maxIndex), rating: -1 };
-    for (const match of text.slice(minIndex, maxIndex + 1).matchAll(/\s+/g)) {
-        const index = minIndex + match.index;
-        const rating = rateSplitPoint(getWordBefore(text, index), getTextAfter(text, index + match[0].length), language);
-        if (rating >= best.rating) {
+/** Whitespace, or the offset after a comma that lacks its space. */
+const SPLIT_POINT = /\s+|(?<=[a-z][,;])(?=[a-z])/gi;
+
+/** Returns the best split point of `text` from `minIndex` to `maxIndex`, or else the nearest one, since a word or URL is never cut. */
+function findSplitIndex(text: string, minIndex: number, maxIndex: number, language: Language): number | undefined {
+    let best: { index: number; rating: number } | undefined;
+    for (const { 0: separator, index } of text.matchAll(SPLIT_POINT)) {
+        if (index > maxIndex) {
+            return best?.index ?? index;
+        }
+        const rating =
+            index < minIndex ? -1 : rateSplitPoint(getWordBefore(text, index), getTextAfter(text, index + separator.length), language);
+        if (!best || rating >= best.rating) {
             best = { index, rating };
         }
     }
-    return best.index;
+    return best?.index;
 }
 
-/** Splits `sentence` at clause or word boundaries into ranges of at most `maxLength` (2 or more) characters. */
+/** Splits `sentence` at clause or word boundaries into ranges of at most `maxLength` characters, unless one word is longer. */
 export function splitAtClauses(sentence: string, maxLength: number, language: Language): TextRange[] {
     const ranges: TextRange[] = [];
     const minLength = Math.ceil(maxLength / 4);
-    let rest = trimRange(sentence, 0, sentence.length);
-    while (rest.end - rest.start > maxLength) {
-        const maxIndex = Math.min(rest.start + maxLength, rest.end - minLength);
-        const splitIndex = findSplitIndex(sentence, rest.start + minLength, maxIndex, language);
-        ranges.push(trimRange(sentence, rest.start, splitIndex));
-        rest = trimRange(sentence, splitIndex, rest.end);
+    let { start, end } = trimRange(sentence, 0, sentence.length);
+    while (end - start > maxLength) {
+        const splitIndex = findSplitIndex(sentence.slice(start, end), minLength, Math.min(maxLength, end - start - minLength), language);
+        if (splitIndex === undefined) {
+            break;
+        }
+        ranges.push(trimRange(sentence, start, start + splitIndex));
+        ({ start, end } = trimRange(sentence, start + splitIndex, end));
     }
-    return [...ranges, rest];
+    return [...ranges, { start, end }];
 }

@@ -1,0 +1,48 @@
+import type { Language } from '~/modules/language';
+import type { ProtectSpan } from '~/modules/translator/spans/span-table';
+import { formatClockTime, type ClockTime } from './clock-time';
+import { replaceDutchClockTimes } from './dutch-clock-times';
+import { replaceEnglishClockTimes } from './english-clock-times';
+import { spellNumber } from './number-words';
+
+const CLOCK_TIME_REPLACERS = { en: replaceEnglishClockTimes, nl: replaceDutchClockTimes };
+
+/** Says a time as Dutch does, counting from the nearest whole or half hour: 3:20 is "tien voor half vier". */
+function spellDutchTime({ hour, minute }: ClockTime): string {
+    const anchorMinute = minute <= 15 ? 0 : minute < 45 ? 30 : 60;
+    const namedHour = anchorMinute === 0 ? hour : (hour % 12) + 1;
+    const anchor = (anchorMinute === 30 ? 'half ' : '') + (namedHour === 1 ? 'één' : spellNumber(namedHour, 'nl'));
+    const distance = Math.abs(minute - anchorMinute);
+    if (distance === 0) {
+        return anchor;
+    }
+    return `${distance === 15 ? 'kwart' : spellNumber(distance, 'nl')} ${minute > anchorMinute ? 'over' : 'voor'} ${anchor}`;
+}
+
+function formatDutchTime(time: ClockTime): string {
+    return time.isSpelled && time.minute > 0 && time.minute % 5 === 0 ? spellDutchTime(time) : `${formatClockTime(time)} uur`;
+}
+
+/** Matches the model's renderings of `time`, with the "a.m." or "p.m." that it tends to guess. */
+function getOutputPattern({ hour, minute }: ClockTime): string {
+    const hours = `0?(?:${hour % 12}|${(hour % 12) + 12}|${hour})`;
+    const suffix = String.raw` ?(?:[ap]\.m(?:\.(?!["')]*$))?|[ap]m|uur|u|h|hours|hrs|o'clock)(?![a-z])`;
+    const minutes = `[:.uh]${String(minute).padStart(2, '0')}`;
+    return `${hours}(?:${minutes}(?:${suffix})?${minute === 0 ? `|${suffix}` : ''})`;
+}
+
+/** Writes every clock time of `text` as digits that mean the same in both languages: "half negen" becomes "8:30". */
+export function rewriteClockTimes(text: string, language: Language): string {
+    return CLOCK_TIME_REPLACERS[language](text, formatClockTime);
+}
+
+/** Masks the clock times of `sentence`. The model gets digits, and the output gets the target language's own form. */
+export function protectClockTimes(sentence: string, source: Language, protectSpan: ProtectSpan): string {
+    return CLOCK_TIME_REPLACERS[source](sentence, time =>
+        protectSpan({
+            translation: source === 'en' ? formatDutchTime(time) : formatClockTime(time),
+            inlineText: formatClockTime(time),
+            outputPattern: getOutputPattern(time),
+        }),
+    );
+}

@@ -1,0 +1,56 @@
+import { joinAlternatives, replaceInContext, type MatchInContext } from '~/modules/translator/patterns';
+import { NUMBER_VOCABULARY, parseCardinal } from './number-words';
+
+const GRAMS_PER_OUNCE = 100;
+const GRAMS_PER_POUND = 500;
+/** Nobody orders more by the "ons" or "pond". Larger amounts are sterling or imperial pounds. */
+const MAX_SHOP_QUANTITY = 12;
+
+const CARDINAL = `(?:${NUMBER_VOCABULARY.nl.smallNumbers.slice(1, MAX_SHOP_QUANTITY + 1).join('|')}|één)`;
+const QUANTITY = `(?:een )?half|anderhalf|per|${CARDINAL}(?: ?[eë]n ?(?:een ?)?half)?|\\d+(?:,\\d+)?`;
+const UNIT_HINT = /ons|pond|kwartier/i;
+const MEASURE = new RegExp(`(?<![a-zà-ÿ\\d£]|\\d[.,/])(${QUANTITY}) ?(ons|pond|kwartier)(jes?)?\\b`, 'gi');
+
+const STERLING_CONTEXT = /£|sterling|\b(?:Brits|Engels|Egyptisch)e? pond|Londen|Engeland|wissel|koers|biljet|briefje|\bcontant|\bboete/i;
+const FOLLOWS_PAYMENT_VERB = /\b(?:kost|kostte|kosten|betaal\w*|betalen|verdien\w*|leen\w*|voor) (?:\w+ )?$/i;
+const PRECEDES_PAYMENT_WORD = new RegExp(
+    `^ ${joinAlternatives('per betaald betalen gekost kosten waard lenen geleend verdiend fooi korting')}\\b`,
+    'i',
+);
+/** "ons" is the pronoun in "een ons onbekende man", "dat die twee ons helpen" and "om 8 ons huis". */
+const FOLLOWS_PRONOUN_CUE = /\b(?:die|de|deze|jullie|alle|om|groep|dag|week|nummer|\w+ber) $/i;
+const PRECEDES_PRONOUN_CUE = /^ (?:\w*bekend|vreemd|dierba|vertrouwd|toege|goed |niet |hebben|heeft)/i;
+
+function parseQuantity(quantity: string): number {
+    if (quantity === 'per' || quantity === 'anderhalf') {
+        return quantity === 'per' ? 1 : 1.5;
+    }
+    if (quantity.endsWith('half')) {
+        return (parseCardinal(quantity.replace(/ ?[eë]n ?(?:een ?)?half$/, ''), 'nl') ?? 0) + 0.5;
+    }
+    return parseCardinal(quantity, 'nl') ?? Number(quantity.replace(',', '.'));
+}
+
+function convertMeasure({ groups, before, after }: MatchInContext, sentence: string): string | undefined {
+    const [quantityText = '', unit, diminutive] = groups.map(group => group?.toLowerCase());
+    const quantity = parseQuantity(quantityText);
+    if (unit === 'kwartier') {
+        return Number.isInteger(quantity) && quantity > 1 ? `${quantity * 15} minuten` : undefined;
+    }
+    const isPrice =
+        STERLING_CONTEXT.test(sentence) ||
+        PRECEDES_PAYMENT_WORD.test(after) ||
+        (FOLLOWS_PAYMENT_VERB.test(before) && !/^ [a-zZ]\w{2}/.test(after));
+    const isOtherSense = unit === 'pond' ? isPrice : FOLLOWS_PRONOUN_CUE.test(before) || PRECEDES_PRONOUN_CUE.test(after);
+    if (quantity > MAX_SHOP_QUANTITY || (isOtherSense && !diminutive && quantityText !== 'per')) {
+        return undefined;
+    }
+    const grams = Math.round(quantity * (unit === 'ons' ? GRAMS_PER_OUNCE : GRAMS_PER_POUND));
+    const weight = grams < 1000 ? `${grams} gram` : `${String(grams / 1000).replace('.', ',')} kilo`;
+    return quantityText === 'per' ? `per ${weight}` : weight;
+}
+
+/** Rewrites Dutch units that have no English equivalent: an "ons" is 100 grams, a "pond" 500, and "drie kwartier" 45 minutes. */
+export function rewriteDutchUnits(sentence: string): string {
+    return UNIT_HINT.test(sentence) ? replaceInContext(sentence, MEASURE, match => convertMeasure(match, sentence)) : sentence;
+}
