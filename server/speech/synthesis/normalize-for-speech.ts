@@ -34,13 +34,17 @@ const ABBREVIATIONS: Record<Language, Map<string, string>> = {
     ),
 };
 
-/** "€ 2,5 miljoen", "$3 billion" */
-const SCALED_PRICE = /([€$£]) ?(\d+(?:[.,]\d+)? (?:thousand|million|billion|duizend|miljoen|miljard))\b/g;
+/** Prices whose decimals are not cents: "$3.5 billion", "€ 1,899" for a liter of fuel. */
+const DECIMAL_PRICE: Record<Language, RegExp> = {
+    en: /([€$£]) ?([\d.,]+ (?:thousand|million|billion)|\d+\.\d{3,}(?![.,]\d))\b/g,
+    nl: /([€$£]) ?([\d.,]+ (?:duizend|miljoen|miljard)|\d+,\d{3,}(?![.,]\d))\b/g,
+};
 /** "€ 12,50", "$1,250.75", "€ 40,-" */
 const PRICE = /([€$£]) ?(\d+(?:[.,]\d{3})*)(?:[.,](\d{1,2})|,-+)?(?![.,]?\d|\p{L})/gu;
 /** "06-12345678", "020 123 4567", "+31 6 12345678" */
 const PHONE_NUMBER = /(?<![\d.,-])(?!\d\d-\d\d-\d{4}\b)(?:\+\d|0)(?:[ -]?\d){9,11}(?!\d)/g;
-const DOTTED_WORD = /(?<![\p{L}.])(\p{L}+(?:\.\p{L})*)\.(?!\p{L})/gu;
+/** After a number, "ms." is a unit and not a title. */
+const DOTTED_WORD = /(?<![\p{L}.])(?!(?<=\d )ms)(\p{L}+(?:\.\p{L})*)\.(?!\p{L})/gu;
 /** "3e", "2de", "20ste". eSpeak NG reads "3e" as "derde e". */
 const DUTCH_ORDINAL = /(?<![\p{L}\d])([1-9]\d?)(?:e|de|ste)(?![\p{L}\d])/gu;
 
@@ -57,7 +61,7 @@ function spellDutchOrdinal(value: number): string {
 function expandPrices(text: string, language: Language): string {
     const names = CURRENCY_NAMES[language];
     return text
-        .replace(SCALED_PRICE, (_, symbol: string, amount: string) => `${amount} ${names[symbol][1]}`)
+        .replace(DECIMAL_PRICE[language], (_, symbol: string, amount: string) => `${amount} ${names[symbol][1]}`)
         .replace(PRICE, (_, symbol: string, integer: string, fraction: string = '') => {
             const units = `${integer.replace(/\D/g, '')} ${names[symbol][integer === '1' ? 0 : 1]}`;
             const cents = Number(fraction.padEnd(2, '0'));
