@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { partOfSpeechSchema, type Article, type PartOfSpeech } from '~/modules/api/schemas/dictionary';
-import type { Language } from '~/modules/language';
+import { getOtherLanguage, type Language } from '~/modules/language';
 import type { ByLanguage, Inflection, SentencePair, WordForm, WordPair } from '../build-types';
 import { readTable } from './read-table';
 
@@ -60,20 +60,20 @@ function parseWordRow([partOfSpeechCell, dutchCell, englishCell, formsCell]: str
     return { pairs, forms: parseForms(lemma, partOfSpeech, formsCell, article) };
 }
 
-/** Returns the Dutch translations of each English headword that has an explicit order. */
-export function readEnglishSenseOrder(): Map<string, string[]> {
-    return new Map(readTable(path.join(CORE_DIRECTORY, 'english-sense-order.tsv')).map(([english, cell]) => [english, splitList(cell)]));
+/** Returns the translations of each headword of `lang` that has an explicit order. */
+export function readSenseOrder(lang: Language): Map<string, string[]> {
+    return new Map(readTable(path.join(CORE_DIRECTORY, `sense-order-${lang}.tsv`)).map(([headword, cell]) => [headword, splitList(cell)]));
 }
 
-function applyEnglishSenseOrder(pairs: WordPair[]): WordPair[] {
-    const senseOrder = readEnglishSenseOrder();
+/** Ranks the listed translations first, and the other ranked ones after them. */
+function applySenseOrder(pairs: WordPair[], lang: Language): WordPair[] {
+    const senseOrder = readSenseOrder(lang);
     return pairs.map(pair => {
-        const translations = senseOrder.get(pair.lemmas.en.toLowerCase());
-        if (!translations) {
-            return pair;
-        }
-        const index = translations.indexOf(pair.lemmas.nl);
-        return { ...pair, coreRanks: { ...pair.coreRanks, en: index >= 0 ? index : undefined } };
+        const translations = senseOrder.get(pair.lemmas[lang].toLowerCase()) ?? [];
+        const index = translations.indexOf(pair.lemmas[getOtherLanguage(lang)]);
+        const rowRank = pair.coreRanks?.[lang];
+        const unlistedRank = rowRank === undefined ? undefined : translations.length + rowRank;
+        return { ...pair, coreRanks: { ...pair.coreRanks, [lang]: index >= 0 ? index : unlistedRank } };
     });
 }
 
@@ -85,9 +85,10 @@ function readIrregularForms(lang: Language): WordForm[] {
 
 export function readCore(): Core {
     const words = readCoreDirectory('words').map(parseWordRow);
+    const pairs = words.flatMap(word => word.pairs);
     const vulgarWords = new Map(readTable(path.join(CORE_DIRECTORY, 'vulgar-words.tsv')).map(([lang, cell]) => [lang, splitList(cell)]));
     return {
-        pairs: applyEnglishSenseOrder(words.flatMap(word => word.pairs)),
+        pairs: applySenseOrder(applySenseOrder(pairs, 'en'), 'nl'),
         forms: { en: readIrregularForms('en'), nl: [...readIrregularForms('nl'), ...words.flatMap(word => word.forms)] },
         phrases: readCoreDirectory('phrases').flatMap(([en, ...variants]) => variants.map(nl => ({ en, nl }))),
         vulgarWords: { en: new Set(vulgarWords.get('en')), nl: new Set(vulgarWords.get('nl')) },
