@@ -12,6 +12,8 @@ import { Text } from '~/components/ui/text';
 import { showToast } from '~/modules/toast';
 import { DATA_CREDITS, MODEL_CREDITS, type Credit } from './credits';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const PRIVACY_TOPICS = [
     { name: 'text', icon: 'text-outline' },
     { name: 'media', icon: 'mic-outline' },
@@ -25,7 +27,7 @@ function CreditRow({ credit }: { credit: Credit }): ReactNode {
         <ListRow
             role="link"
             title={t(`purpose.${credit.purpose}`)}
-            subtitle={`${credit.source} · ${credit.license}`}
+            subtitle={`${credit.source} · ${credit.license.replaceAll(' ', NO_BREAK_SPACE)}`}
             trailing={<Icon name="open-outline" size={18} color="muted" />}
             onPress={() => openURL(credit.url).catch(() => showToast({ message: t('linkFailed') }))}
         />
@@ -38,7 +40,11 @@ export function AboutScreen(): ReactNode {
         <Screen title={t('title')}>
             <ScrollView contentContainerClassName="gap-5 px-3.5 pb-8">
                 <View className="items-center px-gutter pt-2">
-                    <Image alt="" source={require('~/assets/images/logo.png')} style={{ width: 72, height: 72 }} />
+                    <Image
+                        accessibilityLabel=""
+                        source={require('~/assets/images/logo.png')}
+                        style={{ width: 72, height: 72, borderRadius: 22 }}
+                    />
                     <Text size="2xl" weight="semibold" className="mt-3">
                         Pontje
                     </Text>

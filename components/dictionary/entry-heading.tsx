@@ -5,6 +5,7 @@ import { SpeakButton } from '~/components/speech/speak-button';
 import { Text } from '~/components/ui/text';
 import type { DictionaryEntry } from '~/modules/api/schemas/dictionary';
 import { getDirection } from '~/modules/language';
+import { getDisplaySize } from './display-size';
 import { formatForms } from './format-forms';
 import { WordWithArticle } from './word-with-article';
 
@@ -18,7 +19,13 @@ export function EntryHeading({ entry }: { entry: DictionaryEntry }): ReactNode {
     return (
         <View className="pb-1 pl-2">
             <View className="flex-row items-center gap-2 pr-3.5">
-                <WordWithArticle role="heading" word={headword} article={article} size="display" className="min-w-0 flex-1" />
+                <WordWithArticle
+                    role="heading"
+                    word={headword}
+                    article={article}
+                    size={getDisplaySize(headword)}
+                    className="min-w-0 flex-1"
+                />
                 <SpeakButton text={headword} lang={lang} variant="card" />
             </View>
             <Text tone="muted">{[ipa, t(`direction.${getDirection(lang)}`)].filter(Boolean).join(' · ')}</Text>

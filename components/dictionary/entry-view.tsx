@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '~/components/ui/button';
 import { Card } from '~/components/ui/card';
 import { Text } from '~/components/ui/text';
 import { favoritesCollection } from '~/db/repositories/favorites.repository';
+import { useAnnouncement } from '~/hooks/use-announcement';
 import { useCollection } from '~/hooks/use-collection';
 import type { DictionaryEntry } from '~/modules/api/schemas/dictionary';
 import { findFavorite } from '~/modules/favorites/favorite';
@@ -27,8 +28,7 @@ export function EntryView({ entry, onSwitchLanguage }: EntryViewProps): ReactNod
     const { headword, lang, senses, parts = [], otherReadings = [] } = entry;
     const favorite = findFavorite(favorites, { word: headword, lang });
 
-    const announcement = t('announcement', { word: headword, count: senses.length });
-    useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+    useAnnouncement(t('announcement', { word: headword, count: senses.length }));
 
     return (
         <>

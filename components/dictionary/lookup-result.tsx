@@ -9,6 +9,7 @@ import { useIsOnline } from '~/hooks/use-connectivity';
 import { useDictionaryEntry } from '~/hooks/use-dictionary-entry';
 import { useIsPackInstalled } from '~/hooks/use-offline-pack';
 import { getOtherLanguage, type Language } from '~/modules/language';
+import { getDisplaySize } from './display-size';
 import { EntryView } from './entry-view';
 import { WordWithArticle } from './word-with-article';
 
@@ -35,7 +36,7 @@ export function LookupResult({ word, lang }: LookupResultProps): ReactNode {
     if (isLoading) {
         return (
             <View className="gap-3 px-3.5">
-                <WordWithArticle word={word} size="display" className="px-2 pb-12 pt-0.5" />
+                <WordWithArticle word={word} size={getDisplaySize(word)} className="px-2 pb-12 pt-0.5" />
                 <Card>
                     <Skeleton lineCount={4} />
                 </Card>

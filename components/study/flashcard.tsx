@@ -1,11 +1,12 @@
-import useMount from 'ahooks/lib/useMount';
 import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { getDisplaySize } from '~/components/dictionary/display-size';
 import { WordWithArticle } from '~/components/dictionary/word-with-article';
 import { SpeakButton } from '~/components/speech/speak-button';
 import { Text } from '~/components/ui/text';
+import { useAnnouncement } from '~/hooks/use-announcement';
 import { formatWithArticle, getFavoriteSides, type Favorite } from '~/modules/favorites/favorite';
 import type { Language } from '~/modules/language';
 import { CardFace } from './card-face';
@@ -20,18 +21,17 @@ export function Flashcard({ favorite, frontLanguage }: FlashcardProps): ReactNod
     const [isFlipped, setIsFlipped] = useState(false);
     const [front, back] = getFavoriteSides(favorite, frontLanguage);
 
-    useMount(() => AccessibilityInfo.announceForAccessibility(front.word));
+    useAnnouncement(isFlipped ? formatWithArticle(back) : front.word);
 
     function flipCard(): void {
         void selectionAsync();
-        AccessibilityInfo.announceForAccessibility(isFlipped ? front.word : formatWithArticle(back));
         setIsFlipped(!isFlipped);
     }
 
     return (
         <View className="flex-1">
             <CardFace isVisible={!isFlipped} hiddenDegrees={180} onPress={flipCard}>
-                <Text size="display" weight="semibold" className="text-center">
+                <Text size={getDisplaySize(front.word)} weight="semibold" className="text-center">
                     {front.word}
                 </Text>
                 <Text size="sm" tone="muted" className="text-center">
@@ -46,7 +46,7 @@ export function Flashcard({ favorite, frontLanguage }: FlashcardProps): ReactNod
                 <Text size="lg" tone="muted" className="text-center">
                     {formatWithArticle(front)}
                 </Text>
-                <WordWithArticle word={back.word} article={back.article} size="display" className="text-center" />
+                <WordWithArticle word={back.word} article={back.article} size={getDisplaySize(back.word)} className="text-center" />
                 {favorite.example && (
                     <View className="mt-2">
                         <Text className="text-center">{back.example}</Text>

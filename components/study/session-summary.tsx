@@ -1,12 +1,12 @@
-import useMount from 'ahooks/lib/useMount';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { navigateBack } from '~/components/layout/navigate-back';
 import { Button } from '~/components/ui/button';
 import { Card } from '~/components/ui/card';
 import { Icon } from '~/components/ui/icon';
 import { Text, type Tone } from '~/components/ui/text';
+import { useAnnouncement } from '~/hooks/use-announcement';
 import { GRADES, type Grade } from '~/modules/flashcards/leitner';
 
 const GRADE_TONES: Record<Grade, Tone> = { again: 'destructive', good: 'default', easy: 'primary' };
@@ -20,7 +20,7 @@ interface SessionSummaryProps {
 
 export function SessionSummary({ grades, dueCount, onContinue }: SessionSummaryProps): ReactNode {
     const { t } = useTranslation(['study', 'common']);
-    useMount(() => AccessibilityInfo.announceForAccessibility(t('summary.title')));
+    useAnnouncement(t('summary.title'));
 
     return (
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2 px-3.5 pb-4 pt-2">

@@ -1,59 +1,81 @@
-import { useRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from './icon';
 import { Separator } from './separator';
 import { SpringPressable } from './spring-pressable';
 
-const DELETE_THRESHOLD = 96;
+const ACTIVATION_DISTANCE = 12;
+const DELETE_DISTANCE = 96;
+const SLIDE_TIMING = { duration: 160 };
 
 interface SwipeableRowProps {
     /** What a screen reader says. */
     label: string;
     onPress: () => void;
-    onLongPress?: () => void;
     /** The row slides back when it is still mounted after this settles. */
     onDelete: () => Promise<void>;
     children: ReactNode;
 }
 
-function renderDeleteAction(): ReactNode {
-    return (
-        <View className="flex-1 items-end justify-center bg-destructive pr-7">
-            <Icon name="trash-outline" size={24} color="white" />
-        </View>
-    );
-}
-
-/** A full-width row on a panel, with a separator. A swipe to the left deletes it, and so does the screen reader's "Delete" action. */
-export function SwipeableRow({ label, onPress, onLongPress, onDelete, children }: SwipeableRowProps): ReactNode {
+/**
+ * A full-width row on a panel, with a separator. A swipe to the left deletes it, and so does the screen reader's "Delete" action.
+ * ReanimatedSwipeable is not used: it is too slow to mount for search results, and it captures the swipe that goes back on iOS.
+ */
+export function SwipeableRow({ label, onPress, onDelete, children }: SwipeableRowProps): ReactNode {
     const { t } = useTranslation();
-    const swipeableRef = useRef<SwipeableMethods>(null);
+    const { width } = useWindowDimensions();
+    const [isSwiping, setIsSwiping] = useState(false);
+    const offset = useSharedValue(0);
+    const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-    function deleteRow(): void {
-        void onDelete().finally(() => swipeableRef.current?.close());
+    function slideBack(): void {
+        offset.set(withTiming(0, SLIDE_TIMING, isFinished => isFinished && scheduleOnRN(setIsSwiping, false)));
     }
 
+    function deleteRow(): void {
+        void onDelete().finally(slideBack);
+    }
+
+    const panGesture = Gesture.Pan()
+        .activeOffsetX(-ACTIVATION_DISTANCE)
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => scheduleOnRN(setIsSwiping, true))
+        .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+        .onEnd(({ translationX }, isReleased) => {
+            if (isReleased && translationX < -DELETE_DISTANCE) {
+                offset.set(withTiming(-width, SLIDE_TIMING, () => scheduleOnRN(deleteRow)));
+            } else {
+                scheduleOnRN(slideBack);
+            }
+        });
+
     return (
-        <ReanimatedSwipeable
-            ref={swipeableRef}
-            rightThreshold={DELETE_THRESHOLD}
-            renderRightActions={renderDeleteAction}
-            onSwipeableOpen={deleteRow}>
-            <View className="bg-card px-gutter">
-                <SpringPressable
-                    aria-label={label}
-                    accessibilityActions={[{ name: 'delete', label: t('delete') }]}
-                    onAccessibilityAction={deleteRow}
-                    onPress={onPress}
-                    onLongPress={onLongPress}
-                    pressedScale={0.99}
-                    className="py-3">
-                    {children}
-                </SpringPressable>
-                <Separator />
-            </View>
-        </ReanimatedSwipeable>
+        <View className="overflow-hidden">
+            {isSwiping && (
+                <View className="absolute h-full w-full items-end justify-center bg-destructive pr-7">
+                    <Icon name="trash-outline" size={24} color="white" />
+                </View>
+            )}
+            <GestureDetector gesture={panGesture} touchAction="pan-y">
+                <Animated.View style={animatedStyle}>
+                    <View className="bg-card px-gutter">
+                        <SpringPressable
+                            aria-label={label}
+                            accessibilityActions={[{ name: 'delete', label: t('delete') }]}
+                            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteRow()}
+                            onPress={isSwiping ? undefined : onPress}
+                            pressedScale={0.99}
+                            className="py-3">
+                            {children}
+                        </SpringPressable>
+                        <Separator />
+                    </View>
+                </Animated.View>
+            </GestureDetector>
+        </View>
     );
 }

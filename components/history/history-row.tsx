@@ -1,0 +1,63 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconName } from '~/components/ui/icon';
+import { SwipeableRow } from '~/components/ui/swipeable-row';
+import { Text } from '~/components/ui/text';
+import type { Translation, TranslationMode } from '~/db/schemas/translation';
+import { formatTime } from '~/i18n/format-date';
+import { getDirection } from '~/modules/language';
+import { deleteTranslationWithUndo, reopenTranslation } from './history-actions';
+
+const MODE_ICONS: Record<TranslationMode, IconName> = {
+    text: 'text-outline',
+    voice: 'mic-outline',
+    image: 'camera-outline',
+    document: 'document-text-outline',
+    conversation: 'chatbubbles-outline',
+};
+
+interface HistoryRowProps {
+    translation: Translation;
+    /** Set on the first row of a day. */
+    dayHeading?: string;
+    sourceExcerpt: string;
+    resultExcerpt: string;
+}
+
+export const HistoryRow = memo(function HistoryRow({ translation, dayHeading, sourceExcerpt, resultExcerpt }: HistoryRowProps): ReactNode {
+    const { t } = useTranslation(['history', 'common']);
+    const { sourceLang, targetLang, mode, engine, isApproximate, createdAt } = translation;
+    const details = [formatTime(createdAt), engine === 'offline' && t('common:offline'), isApproximate && t('approximate')].filter(Boolean);
+    const shortDirection = `${sourceLang} → ${targetLang}`.toUpperCase();
+    const label = [sourceExcerpt, resultExcerpt, t(`mode.${mode}`), t(`common:direction.${getDirection(sourceLang)}`), ...details].join(
+        ', ',
+    );
+
+    return (
+        <>
+            {dayHeading !== undefined && (
+                <Text role="heading" size="sm" weight="medium" tone="muted" className="px-gutter pt-4">
+                    {dayHeading}
+                </Text>
+            )}
+            <SwipeableRow
+                label={label}
+                onPress={() => reopenTranslation(translation)}
+                onDelete={() => deleteTranslationWithUndo(translation)}>
+                <Text size="lg" weight="medium" numberOfLines={1}>
+                    {sourceExcerpt}
+                </Text>
+                <Text tone="muted" numberOfLines={1}>
+                    {resultExcerpt}
+                </Text>
+                <View className="mt-1 flex-row items-center gap-1.5">
+                    <Icon name={MODE_ICONS[mode]} size={15} color="muted" />
+                    <Text size="sm" tone="muted" className="shrink">
+                        {[t(`mode.${mode}`), shortDirection, ...details].join(' · ')}
+                    </Text>
+                </View>
+            </SwipeableRow>
+        </>
+    );
+});
