@@ -1,8 +1,6 @@
-import { useEffect, useState } from 'react';
-import { subscribeToConnectivity } from '~/modules/connectivity';
+import { useStore } from 'zustand';
+import { connectivityStore } from '~/modules/connectivity';
 
 export function useIsOnline(): boolean {
-    const [isOnline, setIsOnline] = useState(true);
-    useEffect(() => subscribeToConnectivity(setIsOnline), []);
-    return isOnline;
+    return useStore(connectivityStore, state => state.isOnline);
 }

@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { createStore } from 'zustand/vanilla';
 
 // By default, NetInfo on iOS polls a Google address. This must run before the first listener is added.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -20,3 +21,7 @@ export async function checkIsOnline(): Promise<boolean> {
 export function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
     return NetInfo.addEventListener(state => listener(isOnlineState(state)));
 }
+
+export const connectivityStore = createStore(() => ({ isOnline: true }));
+
+subscribeToConnectivity(isOnline => connectivityStore.setState({ isOnline }));

@@ -1,30 +1,36 @@
-import { addTranslation, updateTranslation } from '~/db/repositories/history.repository';
+import { addTranslation, historyCollection, updateTranslation } from '~/db/repositories/history.repository';
+import type { Translation } from '~/db/schemas/translation';
 import { ignoreWriteError } from '~/db/storage-error';
 import { getOtherLanguage } from '~/modules/language';
 import { isSingleWord } from '~/modules/lexicon/single-word';
-import { classifyEdit } from '~/modules/translate-session/classify-edit';
+import { classifyEdit, isOverwrite } from '~/modules/translate-session/classify-edit';
 import type { CompletedTranslation } from '~/modules/translate-session/session-state';
 
-/** Keeps one history item, the draft, for the text that the user is working on. Calls take effect in order. */
+/**
+ * Keeps one history item for a text that is being typed. A draft is an item that was saved automatically since the source box was last
+ * emptied or overwritten; no other item is ever changed. Calls take effect in order.
+ */
 export interface HistoryRecorder {
     /**
-     * Updates the draft for a revision of its text, and adds an item for another text. The rest of an erased text is added only when it
-     * is submitted. Resolves to whether the history has the translation.
+     * Replaces the drafts that the text revises, or else adds an item. The rest of an erased text is added only when it is submitted.
+     * Resolves to whether the history has the translation.
      */
     recordTranslation(translation: CompletedTranslation): Promise<boolean>;
-    /** Keeps the draft's item as it is from now on. `savedText` is a text that stays in the source box and is already in the history. */
-    finalizeDraft(savedText?: string): void;
+    /** Takes each input event of the source box. */
+    trackEdit(previousText: string, currentText: string): void;
+    /** Keeps the drafts as they are. `savedText` is the text in the source box, when the history already has it. */
+    finalizeDrafts(savedText?: string): void;
 }
 
 export function createHistoryRecorder(): HistoryRecorder {
-    let draftId: string | undefined;
+    // The first word can have several: "Whet" proves to be a typing error, and not another word, only when "Wher" grows into "Where is".
+    let drafts: Translation[] = [];
     let recordedText: string | undefined;
     let queue: Promise<unknown> = Promise.resolve();
 
     async function writeTranslation({ input, outcome, isSubmitted }: CompletedTranslation): Promise<boolean> {
         const sourceText = input.text.trim();
-        const editKind = recordedText === undefined ? 'replacement' : classifyEdit(recordedText, sourceText);
-        if (editKind === 'erasure' && !isSubmitted) {
+        if (!isSubmitted && recordedText !== undefined && classifyEdit(recordedText, sourceText) === 'erasure') {
             return false;
         }
         const fields = {
@@ -35,26 +41,48 @@ export function createHistoryRecorder(): HistoryRecorder {
             engine: outcome.engine,
             isApproximate: outcome.isApproximate,
         };
-        const updated = editKind === 'revision' && draftId ? await updateTranslation(draftId, fields) : undefined;
+        const isWord = isSingleWord(sourceText);
+        const candidates = isWord ? drafts.slice(-1) : drafts;
+        const revisedIds = candidates.filter(draft => classifyEdit(draft.sourceText, sourceText) === 'revision').map(draft => draft.id);
+        const updated = revisedIds.length > 0 ? await updateTranslation(revisedIds[0], fields) : undefined;
         const { translation, isDuplicate } = updated ?? (await addTranslation({ ...fields, mode: input.mode }));
+        const supersededIds = revisedIds.filter(id => id !== translation.id);
+        if (supersededIds.length > 0) {
+            await historyCollection.deleteRecords(supersededIds);
+        }
+
         // A submitted word is complete: "card" after "car" is another word.
-        const isFinal = isDuplicate || (isSubmitted && isSingleWord(sourceText));
-        draftId = isFinal ? undefined : translation.id;
+        const isFinal = isDuplicate || (isSubmitted && isWord);
+        const otherDrafts = drafts.filter(draft => isWord && isSingleWord(draft.sourceText) && !revisedIds.includes(draft.id));
+        drafts = isFinal ? [] : [...otherDrafts, translation];
         recordedText = sourceText;
         return true;
     }
 
+    function finalizeDrafts(savedText?: string): void {
+        queue = queue.then(() => {
+            drafts = [];
+            recordedText = savedText?.trim();
+        });
+    }
+
     return {
+        finalizeDrafts,
+
         async recordTranslation(translation) {
             const write = queue.then(() => writeTranslation(translation)).catch(ignoreWriteError);
             queue = write;
             return (await write) ?? false;
         },
-        finalizeDraft(savedText) {
-            queue = queue.then(() => {
-                draftId = undefined;
-                recordedText = savedText?.trim();
-            });
+
+        trackEdit(previousText, currentText) {
+            if (currentText.trim() === '') {
+                finalizeDrafts();
+            } else if (isOverwrite(previousText, currentText)) {
+                queue = queue.then(() => {
+                    drafts = [];
+                });
+            }
         },
     };
 }

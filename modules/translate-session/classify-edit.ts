@@ -75,7 +75,10 @@ function hasRetypedEnding(previousText: string, currentText: string): boolean {
     return lastWord !== '' && deletedLength <= maxDeletedLength;
 }
 
-function isRevisedWord(previous: string, current: string): boolean {
+function isRevisedWord(previous: string, [current, ...followingWords]: string[]): boolean {
+    if (followingWords.length > 0) {
+        return isSameWord(previous, current) || (previous.length > 1 && current.startsWith(previous.slice(0, -1)));
+    }
     const isSubstitution = previous.length === current.length && previous !== current && !hasReorderedLetters(previous, current);
     return isSameWord(previous, current) && !(isSubstitution && previous.length <= MAX_SHORT_WORD_LENGTH);
 }
@@ -98,6 +101,14 @@ function isCorrectedPrefix(previousWords: string[], currentWords: string[]): boo
     );
 }
 
+/** Returns whether one input event replaced the text, as typing or pasting does after Select All. Autocorrect changes one word. */
+export function isOverwrite(previousText: string, currentText: string): boolean {
+    const { removed, inserted } = findDifference(previousText, currentText);
+    const isTypedOver = removed.length > 1 && currentText.length === 1;
+    const isPastedOver = removed !== '' && inserted.length * 2 > currentText.length && splitIntoWords(inserted).length > 1;
+    return isTypedOver || isPastedOver;
+}
+
 /** Compares two states of the source box. A doubtful case is a `replacement`, which costs a history item and loses none. */
 export function classifyEdit(previousText: string, currentText: string): EditKind {
     if (currentText.startsWith(previousText)) {
@@ -116,7 +127,7 @@ export function classifyEdit(previousText: string, currentText: string): EditKin
         return 'replacement';
     }
     if (previousWords.length === 1) {
-        return isRevisedWord(previousWords[0], currentWords[0]) ? 'revision' : 'replacement';
+        return isRevisedWord(previousWords[0], currentWords) ? 'revision' : 'replacement';
     }
     if (isRevisedPhrase(previousWords, currentWords) || hasRetypedEnding(previousText, currentText)) {
         return 'revision';

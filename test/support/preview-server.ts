@@ -32,13 +32,12 @@ async function exportPreview() {
 }
 
 /**
- * The global setup of vitest. It provides PREVIEW_URL when that is set. Otherwise it serves an export of dev/, which the first request
- * starts, so a run without a browser test exports nothing.
+ * Returns PREVIEW_URL when that is set. Otherwise it serves an export of dev/, which the first request starts, so a run without a
+ * browser test exports nothing.
  */
-export default async function startPreviewServer(project: TestProject) {
+export async function servePreview(): Promise<{ url: string; close(): Promise<void> }> {
     if (process.env.PREVIEW_URL) {
-        project.provide('previewUrl', process.env.PREVIEW_URL);
-        return undefined;
+        return { url: process.env.PREVIEW_URL, close: async () => undefined };
     }
     let previewExport: Promise<void> | undefined;
 
@@ -55,10 +54,19 @@ export default async function startPreviewServer(project: TestProject) {
         sendFile(request, response).catch(error => response.writeHead(500).end(String(error))),
     );
     await once(server.listen(0, '127.0.0.1'), 'listening');
-    project.provide('previewUrl', `http://127.0.0.1:${(server.address() as AddressInfo).port}`);
 
-    return async () => {
-        server.close().closeAllConnections();
-        await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+    return {
+        url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+        async close() {
+            server.close().closeAllConnections();
+            await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+        },
     };
+}
+
+/** The global setup of vitest. */
+export default async function providePreview(project: TestProject) {
+    const preview = await servePreview();
+    project.provide('previewUrl', preview.url);
+    return preview.close;
 }

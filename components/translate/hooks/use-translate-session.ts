@@ -79,27 +79,25 @@ export function useTranslateSession(): { state: SessionState; actions: Translate
 
     const actions: TranslateActions = {
         editText(text) {
-            if (text.trim() === '') {
-                recorder.finalizeDraft();
-            }
+            recorder.trackEdit(input.text, text);
             session.editText(text);
         },
         submitText() {
             session.submitInput();
         },
         replaceText(text, mode) {
-            recorder.finalizeDraft();
+            recorder.finalizeDrafts();
             session.submitInput({ text, mode });
         },
         toggleDirection() {
-            recorder.finalizeDraft();
+            recorder.finalizeDrafts();
             session.submitInput({ source: target });
         },
         correctDirection() {
             session.submitInput({ source: target });
         },
         swapLanguages() {
-            recorder.finalizeDraft();
+            recorder.finalizeDrafts();
             session.submitInput({ source: target, text: outcome?.result ?? input.text, mode: 'text' });
         },
         changeFormality(formality) {
@@ -108,11 +106,11 @@ export function useTranslateSession(): { state: SessionState; actions: Translate
         },
         async saveResult() {
             const isSaved = outcome !== undefined && recorder.recordTranslation({ input, outcome, isSubmitted: true });
-            recorder.finalizeDraft(input.text);
+            recorder.finalizeDrafts(input.text);
             return isSaved;
         },
         reopenTranslation({ sourceText, sourceLang, resultText, engine, isApproximate }) {
-            recorder.finalizeDraft(sourceText);
+            recorder.finalizeDrafts(sourceText);
             session.showTranslation({ text: sourceText, source: sourceLang, mode: 'text' }, { result: resultText, engine, isApproximate });
         },
     };
