@@ -1,4 +1,3 @@
-const { hairlineWidth } = require('nativewind/theme');
 const palettes = require('./theme/colors.json');
 
 /** @type {import('tailwindcss').Config} */
@@ -20,7 +19,7 @@ module.exports = {
         extend: {
             spacing: { gutter: '18px' },
             borderRadius: { card: '26px' },
-            borderWidth: { hairline: hairlineWidth() },
+            borderWidth: { hairline: '0.5px' },
         },
     },
 };

@@ -3,6 +3,7 @@ import { colorScheme } from 'nativewind';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ImageJobRunner } from '~/components/camera/image-job-runner';
 import { ToastHost } from '~/components/ui/toast-host';
 import { subscribeToWriteFailures } from '~/db/storage-error';
 import { useSettings } from '~/hooks/use-settings';
@@ -37,6 +38,7 @@ export function RootLayout(): ReactNode {
                 <AppearanceContext value={appearance}>
                     <ThemeScope>
                         <RootStack />
+                        <ImageJobRunner />
                         <ToastHost />
                     </ThemeScope>
                 </AppearanceContext>

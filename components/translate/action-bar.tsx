@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { VoiceSheet } from '~/components/speech/voice-sheet';
 import { Button } from '~/components/ui/button';
+import { FloatingBar } from '~/components/ui/floating-bar';
 import { IconButton } from '~/components/ui/icon-button';
 import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 import { useIsOnline } from '~/hooks/use-connectivity';
@@ -32,9 +33,7 @@ export function ActionBar({ source, isTranslateDisabled, onTranslate, onTranscri
 
     return (
         <View className="-mt-8 gap-1.5 px-gutter pb-2.5">
-            <View
-                className="flex-row items-center gap-2 rounded-[32px] border-hairline border-separator bg-card p-2"
-                style={{ boxShadow: '0 4px 20px rgba(0, 0, 0, 0.1)' }}>
+            <FloatingBar>
                 <IconButton icon="camera-outline" label={t('camera')} shape="round" onPress={() => router.navigate('/camera')} />
                 <IconButton
                     icon={isOnline ? 'mic-outline' : 'mic-off-outline'}
@@ -45,7 +44,7 @@ export function ActionBar({ source, isTranslateDisabled, onTranslate, onTranscri
                     onPress={openVoiceSheet}
                 />
                 <Button label={t('translate')} size="xl" className="flex-1" disabled={isTranslateDisabled} onPress={onTranslate} />
-            </View>
+            </FloatingBar>
             {offlineMessage !== undefined && !isKeyboardVisible && (
                 <Text size="sm" tone="muted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="text-center">
                     {offlineMessage}

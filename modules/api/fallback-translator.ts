@@ -1,3 +1,4 @@
+import { detectFormality } from '~/modules/translator/formality/detect-formality';
 import { segmentText } from '~/modules/translator/segmentation/segment-text';
 import { splitIntoChunks } from '~/modules/translator/segmentation/split-into-chunks';
 import { MAX_TEXT_LENGTH, type TranslateRequest } from './schemas/translate';
@@ -49,6 +50,7 @@ export function createFallbackTranslator({ translateOnline, translateOffline, ch
         // A chunk's sentence count is the estimate of its segment count until its first segment arrives.
         const segmentCounts = chunks.map(chunk => Math.max(1, segmentText(chunk, request.source).sentences.length));
         const outcomes: TranslationOutcome[] = [];
+        let { formality } = request;
         let indexOffset = 0;
         let sourceOffset = 0;
 
@@ -63,7 +65,12 @@ export function createFallbackTranslator({ translateOnline, translateOffline, ch
                     sourceEnd: sourceOffset + segment.sourceEnd,
                 });
             };
-            outcomes.push(await translateChunk({ ...request, text }, { signal, onSegment: reportSegment }));
+            const outcome = await translateChunk({ ...request, text, formality }, { signal, onSegment: reportSegment });
+            outcomes.push(outcome);
+            if (request.target === 'nl') {
+                // With Auto, the first chunk that addresses the reader sets the form for the rest.
+                formality ??= detectFormality(outcome.result);
+            }
             indexOffset += segmentCounts[chunkIndex];
             sourceOffset += text.length;
         }

@@ -4,7 +4,7 @@ import { beforeAll, inject, onTestFinished } from 'vitest';
 import { launchApp, NEEDS_CHROMIUM, type AppOptions } from './chromium';
 import { describeRequiring } from './shared-data';
 
-export { NEEDS_CHROMIUM, readRecords, setAirplaneMode } from './chromium';
+export { findAccessibilityViolations, NEEDS_CHROMIUM, readRecords, setAirplaneMode } from './chromium';
 
 /** Uses node:http, because `fetch` times out after five minutes, which a first export can exceed. */
 function waitForPreview() {

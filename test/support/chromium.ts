@@ -1,3 +1,4 @@
+import axe from 'axe-core';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
@@ -82,4 +83,13 @@ export async function readRecords(page: Page, collectionName: string) {
         .filter(([key]) => key.startsWith(`${collectionName}/`))
         .sort()
         .map(([, value]) => JSON.parse(value).record);
+}
+
+/** Returns the serious and critical findings of axe on the current screen. */
+export async function findAccessibilityViolations(page: Page) {
+    await page.evaluate(axe.source);
+    const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
+    return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
 }

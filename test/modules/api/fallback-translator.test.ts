@@ -85,6 +85,15 @@ describe('text over the limit', () => {
         expect(result).toBe(paragraphs.map(paragraph => `[nl] ${paragraph}`).join('\n\n'));
     });
 
+    test('keeps the form of address of its first chunk', async () => {
+        const { translate, translateOnline } = setup();
+        translateOnline.mockResolvedValueOnce({ result: 'Kunt u uw naam invullen?', engine: 'neural' });
+
+        await translate({ ...REQUEST, text });
+
+        expect(translateOnline.mock.lastCall![0].formality).toBe('formal');
+    });
+
     test('has segments that are numbered and located in the whole text', async () => {
         const segments: TranslatedSegment[] = [];
 
