@@ -77,7 +77,13 @@ export function TurnBubble({ turn, readerLanguage, hasActions, isExpanded, onPre
                         <IconButton icon="pencil-outline" label={t('bubble.correct')} variant="plain" color="muted" onPress={onCorrect} />
                     )}
                     {errorMessage === undefined ? (
-                        <SpeakButton text={turn.translated} lang={getOtherLanguage(turn.lang)} variant="plain" color="muted" />
+                        <SpeakButton
+                            text={turn.translated}
+                            lang={getOtherLanguage(turn.lang)}
+                            labelLanguage={readerLanguage}
+                            variant="plain"
+                            color="muted"
+                        />
                     ) : (
                         <IconButton icon="refresh" label={t('common:retry')} variant="plain" color="primary-text" onPress={onRetry} />
                     )}

@@ -11,11 +11,13 @@ const MAX_LABEL_TEXT_LENGTH = 40;
 interface SpeakButtonProps extends IconButtonLook {
     text: string;
     lang: Language;
+    /** Defaults to the interface language. */
+    labelLanguage?: Language;
 }
 
 /** Reads `text` aloud, and stops on a second press. It is disabled offline. */
-export function SpeakButton({ text, lang, color, ...look }: SpeakButtonProps): ReactNode {
-    const { t } = useTranslation('speech');
+export function SpeakButton({ text, lang, labelLanguage, color, ...look }: SpeakButtonProps): ReactNode {
+    const { t } = useTranslation('speech', { lng: labelLanguage });
     const isOnline = useIsOnline();
     const { speakText, stopSpeaking } = useSpeaker();
     const speech = useActiveSpeech(text, lang);

@@ -8,8 +8,8 @@ import {
     type AudioMode,
     type AudioStreamBuffer,
 } from 'expo-audio';
-import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
+import { createId } from '~/utils/create-id';
 import { RECORDING_SAMPLE_RATE, type AudioDevice, type Waveform } from './audio';
 
 /**
@@ -115,7 +115,7 @@ export function createPhoneAudio(): AudioDevice {
                 return;
             }
             // AVPlayer determines the format from the file extension.
-            const file = new File(Paths.cache, `speech-${randomUUID()}.wav`);
+            const file = new File(Paths.cache, `speech-${createId()}.wav`);
             file.write(wav);
             try {
                 await playFile(file.uri, signal);

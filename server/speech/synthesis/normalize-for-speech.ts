@@ -1,4 +1,5 @@
 import type { Language } from '~/modules/language';
+import { spellNumber } from '~/modules/translator/numbers/number-words';
 
 /** The singular and plural name of each currency symbol. */
 const CURRENCY_NAMES: Record<Language, Record<string, [string, string]>> = {
@@ -47,14 +48,10 @@ const PHONE_NUMBER = /(?<![\d.,-])(?!\d\d-\d\d-\d{4}\b)(?:\+\d|0)(?:[ -]?\d){9,1
 const DOTTED_WORD = /(?<![\p{L}.])(?!(?<=\d )ms)(\p{L}+(?:\.\p{L})*)\.(?!\p{L})/gu;
 /** "3e", "2de", "20ste". eSpeak NG reads "3e" as "derde e". */
 const DUTCH_ORDINAL = /(?<![\p{L}\d])([1-9]\d?)(?:e|de|ste)(?![\p{L}\d])/gu;
-
-const DUTCH_ORDINALS = `nulde eerste tweede derde vierde vijfde zesde zevende achtste negende tiende elfde twaalfde dertiende veertiende
-    vijftiende zestiende zeventiende achttiende negentiende`.split(/\s+/);
-const DUTCH_UNIT_PREFIXES = ['', 'eenen', 'tweeën', 'drieën', 'vieren', 'vijfen', 'zesen', 'zevenen', 'achten', 'negenen'];
-const DUTCH_TENS = ['', '', 'twintig', 'dertig', 'veertig', 'vijftig', 'zestig', 'zeventig', 'tachtig', 'negentig'];
+const IRREGULAR_DUTCH_ORDINALS: Record<number, string> = { 1: 'eerste', 3: 'derde', 8: 'achtste' };
 
 function spellDutchOrdinal(value: number): string {
-    return DUTCH_ORDINALS[value] ?? `${DUTCH_UNIT_PREFIXES[value % 10]}${DUTCH_TENS[Math.floor(value / 10)]}ste`;
+    return IRREGULAR_DUTCH_ORDINALS[value] ?? spellNumber(value, 'nl') + (value < 20 ? 'de' : 'ste');
 }
 
 /** Puts the currency where people say it: "€ 12,50" becomes "12 euro 50". */
