@@ -6,9 +6,9 @@ const RETRY_AFTER_SECONDS = 1;
 const CLIENT_ERROR_CODES: Record<number, string> = { 413: 'too_large', 415: 'unsupported_media_type', 429: 'rate_limited' };
 
 /** Logs the type and stack frames of `error`. Its message is omitted, because a library may quote user text there. */
-function logUnexpectedError(error: Error, logger: FastifyBaseLogger): void {
+export function logUnexpectedError(error: Error, logger: FastifyBaseLogger): void {
     const frames = error.stack?.replace(error.message, '');
-    logger.error({ errorType: error.name, frames }, 'Request failed');
+    logger.error({ errorType: error.name, frames }, 'Unexpected error');
 }
 
 export function convertToHttpError(error: Error & Partial<FastifyError>, logger: FastifyBaseLogger): HttpError {
