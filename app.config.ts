@@ -13,9 +13,7 @@ function assertReleaseApiUrl({ NODE_ENV, EXPO_PUBLIC_API_URL = '' }: NodeJS.Proc
     }
 }
 
-assertReleaseApiUrl(process.env);
-
-const config: ExpoConfig = {
+const APP_CONFIG: ExpoConfig = {
     name: 'Pontje',
     slug: 'pontje',
     scheme: 'pontje',
@@ -71,4 +69,8 @@ const config: ExpoConfig = {
     experiments: { typedRoutes: true },
 };
 
-export default config;
+/** Expo evaluates this module once, before it sets NODE_ENV and reads the .env files, but calls this function again afterwards. */
+export default function getConfig(): ExpoConfig {
+    assertReleaseApiUrl(process.env);
+    return APP_CONFIG;
+}

@@ -33,7 +33,7 @@ export function OfflinePackSection(): ReactNode {
     const installer = usePackInstaller();
     const { installed, pending, downloadedBytes, error } = installer;
     const shownPack = pending ?? installed ?? availability.manifest;
-    const isBasic = shownPack?.edition === 'basic';
+    const isBasic = (installed ?? shownPack)?.edition === 'basic';
     const fullDescription = t(inference.isAvailable ? 'description.full' : 'description.withoutRuntime');
 
     useEffect(() => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '~/components/ui/button';
 import { ProgressBar } from '~/components/ui/progress-bar';
 import { Text } from '~/components/ui/text';
+import { useAnnouncement } from '~/hooks/use-announcement';
 import { useIsOnline } from '~/hooks/use-connectivity';
 import type { InstallProgress } from '~/modules/offline-pack/install-task';
 import { useSizeFormatter } from './hooks/use-size-formatter';
@@ -24,26 +25,28 @@ export function PackProgress({ totalBytes, downloadedBytes, progress, onPause, o
     const formatSize = useSizeFormatter();
     const isOnline = useIsOnline();
     const { phase, completedBytes } = progress ?? ({ phase: 'paused', completedBytes: downloadedBytes } as const);
+    const phaseLabel = t(`phase.${phase}`);
     const fraction = completedBytes / totalBytes;
     const amount =
         phase === 'downloading' || phase === 'paused'
             ? t('progress', { completed: formatSize(completedBytes), total: formatSize(totalBytes) })
             : `${Math.round(fraction * 100)}%`;
     const needsConnection = !progress && !isOnline && downloadedBytes < totalBytes;
+    useAnnouncement(phaseLabel);
 
     return (
         <>
             <View className="gap-1.5">
                 <View className="flex-row flex-wrap justify-between gap-x-3">
-                    <Text aria-live="polite" size="sm" weight="medium">
-                        {t(`phase.${phase}`)}
+                    <Text size="sm" weight="medium">
+                        {phaseLabel}
                     </Text>
                     <Text size="sm" tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
                         {amount}
                     </Text>
                 </View>
                 {/* The key keeps the bar from running backwards when the next phase starts. */}
-                <ProgressBar key={phase} progress={fraction} label={t(`phase.${phase}`)} />
+                <ProgressBar key={phase} progress={fraction} label={phaseLabel} />
             </View>
             {needsConnection && <PackNotice icon="cloud-offline-outline" message={t('availability.offline')} />}
             <View className="flex-row flex-wrap gap-2">
