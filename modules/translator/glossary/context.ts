@@ -1,11 +1,10 @@
+import type { Cues } from './cues';
 import type { Match } from './find-matches';
-import type { GlossaryData } from './glossary-data';
-import { getWordKey, type Token, tokenizeText } from './tokenize';
+import { type Token, tokenizeText } from './tokenize';
 
 /** The number of tokens on each side of a match that are compared to locate its sentence in the whole text. */
 const ALIGNMENT_RADIUS = 4;
-
-export type CueMatcher = (key: string) => boolean;
+const MAX_LOCAL_CUE_DISTANCE = 4;
 
 /**
  * The distance from `match` to the nearest cue that supports its entry: Infinity for an entry that applies without a cue, and undefined
@@ -13,26 +12,8 @@ export type CueMatcher = (key: string) => boolean;
  */
 export type GetSupportDistance = (match: Match, sentenceTokens: Token[]) => number | undefined;
 
-/** Compiles space-separated `cues`. `#name` stands for the cues of a topic, and `*` for any letters. */
-export function compileCues(cues: string, topics: GlossaryData['topics']): CueMatcher {
-    const words = cues.split(' ').flatMap(cue => {
-        if (!cue.startsWith('#')) {
-            return [cue];
-        }
-        if (!Object.hasOwn(topics, cue.slice(1))) {
-            throw new Error(`Unknown glossary topic "${cue}"`);
-        }
-        return topics[cue.slice(1)].flatMap(line => line.split(' '));
-    });
-    const keys = words.map(getWordKey);
-    const exactKeys = new Set(keys);
-    const wildcardSources = keys.filter(key => key.includes('*')).map(key => `^${key}$`.replace('^*', '').replace('*$', ''));
-    const wildcardPattern = wildcardSources.length > 0 ? new RegExp(wildcardSources.join('|')) : undefined;
-    return key => exactKeys.has(key) || (wildcardPattern?.test(key) ?? false);
-}
-
-function findCueIndexes(tokens: Token[], isCue: CueMatcher): number[] {
-    return tokens.flatMap((token, index) => (isCue(token.key) ? [index] : []));
+function findCueIndexes(tokens: Token[], isCue: (key: string) => boolean): number[] {
+    return [...tokens.keys()].filter(index => isCue(tokens[index].key));
 }
 
 /** Cues inside the range from `firstIndex` to `lastIndex` do not count. */
@@ -65,7 +46,7 @@ function locateToken(textTokens: Token[], sentenceTokens: Token[], sentenceIndex
 }
 
 /** Judges ambiguous entries by their cues in `wholeText`. A cue in the match's own sentence is nearer than any cue outside it. */
-export function createContextResolver(wholeText: string, getCueMatcher: (cues: string) => CueMatcher): GetSupportDistance {
+export function createContextResolver(wholeText: string, getCues: (source: string) => Cues): GetSupportDistance {
     let textTokens: Token[] | undefined;
     const textCueIndexes = new Map<string, number[]>();
 
@@ -73,8 +54,11 @@ export function createContextResolver(wholeText: string, getCueMatcher: (cues: s
         if (cues === undefined) {
             return Infinity;
         }
-        const isCue = getCueMatcher(cues);
-        const sentenceDistance = getNearestDistance(findCueIndexes(sentenceTokens, isCue), firstIndex, lastIndex);
+        const { isCue, isLocalCue } = getCues(cues);
+        const localCueIndexes = findCueIndexes(sentenceTokens, isLocalCue).filter(
+            index => index >= firstIndex - MAX_LOCAL_CUE_DISTANCE && index <= lastIndex + MAX_LOCAL_CUE_DISTANCE,
+        );
+        const sentenceDistance = getNearestDistance([...localCueIndexes, ...findCueIndexes(sentenceTokens, isCue)], firstIndex, lastIndex);
         if (sentenceDistance < Infinity) {
             return sentenceDistance;
         }

@@ -1,10 +1,12 @@
 import type { GlossaryEntry } from './glossary-data';
 import { INFLECTED_FORM_INDEX, matchesWord, type Pattern, type PatternWord } from './pattern';
 import type { IndexedPattern, PatternIndex } from './pattern-index';
-import type { Token } from './tokenize';
+import { endsClause, startsClause, type Token } from './tokenize';
 
 /** The largest distance, in tokens, between a detached verb and the other words of its pattern. */
 const MAX_VERB_DISTANCE = 7;
+/** In a shorter pattern, an adverb between the words means that they are unrelated. */
+const MIN_WORD_COUNT_FOR_ADVERBS = 3;
 
 /** What a template needs to know about the matched words. */
 export interface Captures {
@@ -26,30 +28,52 @@ export interface Match {
     captures: Captures;
 }
 
-function findDetachedVerbIndex(verb: PatternWord, tokens: Token[], firstIndex: number, lastIndex: number): number | undefined {
-    for (let distance = 1; distance <= MAX_VERB_DISTANCE; distance++) {
-        for (const index of [lastIndex + distance, firstIndex - distance]) {
-            if (tokens[index]?.clauseIndex === tokens[firstIndex].clauseIndex && matchesWord(verb, tokens[index])) {
-                return index;
+/** The index of the token that matches each word of the pattern, given the index of the anchor's token. */
+function alignWords({ pattern, anchorIndex }: IndexedPattern, tokens: Token[], anchorTokenIndex: number): number[] | undefined {
+    const { words } = pattern;
+    const allowsAdverbs = words.length >= MIN_WORD_COUNT_FOR_ADVERBS;
+    const tokenIndexes: number[] = [];
+    for (const step of [1, -1]) {
+        let wordIndex = anchorIndex;
+        for (let tokenIndex = anchorTokenIndex; wordIndex >= 0 && wordIndex < words.length; tokenIndex += step) {
+            const token: Token | undefined = tokens[tokenIndex];
+            if (token && matchesWord(words[wordIndex], token)) {
+                tokenIndexes[wordIndex] = tokenIndex;
+                wordIndex += step;
+            } else if (!(allowsAdverbs && token?.role === 'adverb')) {
+                return undefined;
             }
         }
     }
-    return undefined;
+    return tokenIndexes;
 }
 
-export function startsClause(tokens: Token[], index: number): boolean {
-    return tokens[index - 1]?.clauseIndex !== tokens[index].clauseIndex;
+/** The distance from the token at `index` to a form of `verb` in the same clause, in the direction of `step`. */
+function getVerbDistance(verb: PatternWord, tokens: Token[], index: number, step: 1 | -1): number {
+    for (let distance = 1; distance <= MAX_VERB_DISTANCE; distance++) {
+        const token: Token | undefined = tokens[index + step * distance];
+        if (token?.clauseIndex !== tokens[index].clauseIndex || token.role === 'conjunction') {
+            break;
+        }
+        if (matchesWord(verb, token)) {
+            return distance;
+        }
+    }
+    return Infinity;
 }
 
-export function endsClause(tokens: Token[], index: number): boolean {
-    return tokens[index + 1]?.clauseIndex !== tokens[index].clauseIndex;
+function findDetachedVerbIndex(verb: PatternWord, tokens: Token[], firstIndex: number, lastIndex: number): number | undefined {
+    const distanceBefore = getVerbDistance(verb, tokens, firstIndex, -1);
+    const distanceAfter = getVerbDistance(verb, tokens, lastIndex, 1);
+    if (distanceBefore < distanceAfter) {
+        return firstIndex - distanceBefore;
+    }
+    return distanceAfter < Infinity ? lastIndex + distanceAfter : undefined;
 }
 
 function captureWord(captures: Captures, word: PatternWord, token: Token): void {
     const formIndex = word.formIndexes.get(token.key) ?? 0;
-    if (word.isContext) {
-        return;
-    } else if (word.kind === 'number') {
+    if (word.kind === 'number') {
         captures.numbers.push(token.text);
     } else if (word.kind === 'verb') {
         captures.verbFormIndex = formIndex;
@@ -60,33 +84,42 @@ function captureWord(captures: Captures, word: PatternWord, token: Token): void 
     }
 }
 
-function matchPattern({ entry, pattern }: IndexedPattern, tokens: Token[], startIndex: number): Match | undefined {
-    const { words, detachedVerb } = pattern;
-    const endIndex = startIndex + words.length - 1;
-    if (startIndex < 0 || endIndex >= tokens.length || !words.every((word, offset) => matchesWord(word, tokens[startIndex + offset]))) {
+function matchPattern(candidate: IndexedPattern, tokens: Token[], anchorTokenIndex: number): Match | undefined {
+    const tokenIndexes = alignWords(candidate, tokens, anchorTokenIndex);
+    if (!tokenIndexes) {
         return undefined;
     }
+    const { entry, pattern } = candidate;
+    const startIndex = tokenIndexes[0];
+    const endIndex = tokenIndexes[tokenIndexes.length - 1];
     if (
         (pattern.requiresClauseStart && !startsClause(tokens, startIndex)) ||
         (pattern.requiresClauseEnd && !endsClause(tokens, endIndex))
     ) {
         return undefined;
     }
+
     const captures: Captures = { isInflected: false, verbFormIndex: 0, personIndex: 0, numbers: [] };
-    words.forEach((word, offset) => captureWord(captures, word, tokens[startIndex + offset]));
-    const detachedVerbIndex = detachedVerb && findDetachedVerbIndex(detachedVerb, tokens, startIndex, endIndex);
-    if (detachedVerb) {
+    let detachedVerbIndex: number | undefined;
+    if (pattern.detachedVerb) {
+        detachedVerbIndex = findDetachedVerbIndex(pattern.detachedVerb, tokens, startIndex, endIndex);
         if (detachedVerbIndex === undefined) {
             return undefined;
         }
-        captureWord(captures, detachedVerb, tokens[detachedVerbIndex]);
+        captureWord(captures, pattern.detachedVerb, tokens[detachedVerbIndex]);
     }
-    const contextFlags = words.map(word => word.isContext);
+    const replacedIndexes: number[] = [];
+    pattern.words.forEach((word, wordIndex) => {
+        if (!word.isContext) {
+            replacedIndexes.push(tokenIndexes[wordIndex]);
+            captureWord(captures, word, tokens[tokenIndexes[wordIndex]]);
+        }
+    });
     return {
         entry,
         pattern,
-        firstIndex: startIndex + contextFlags.indexOf(false),
-        lastIndex: startIndex + contextFlags.lastIndexOf(false),
+        firstIndex: replacedIndexes[0],
+        lastIndex: replacedIndexes[replacedIndexes.length - 1],
         detachedVerbIndex,
         crossesClauses: tokens[startIndex].clauseIndex !== tokens[endIndex].clauseIndex,
         captures,
@@ -97,8 +130,8 @@ function matchPattern({ entry, pattern }: IndexedPattern, tokens: Token[], start
 export function findMatches(tokens: Token[], index: PatternIndex): Match[] {
     const matches: Match[] = [];
     tokens.forEach((token, tokenIndex) => {
-        for (const candidate of index.get(token.key) ?? []) {
-            const match = matchPattern(candidate, tokens, tokenIndex - candidate.anchorIndex);
+        for (const candidate of index.findPatterns(token.key)) {
+            const match = matchPattern(candidate, tokens, tokenIndex);
             if (match) {
                 matches.push(match);
             }

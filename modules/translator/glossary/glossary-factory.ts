@@ -1,6 +1,7 @@
 import type { Language } from '~/modules/language';
 import { capitalizeInitial, getInitialCase, isAllCapitals } from '~/modules/translator/letter-case';
-import { compileCues, createContextResolver, type CueMatcher } from './context';
+import { createContextResolver } from './context';
+import { compileCues, type Cues } from './cues';
 import { findMatches } from './find-matches';
 import type { GlossaryData } from './glossary-data';
 import { buildPatternIndex } from './pattern-index';
@@ -28,14 +29,21 @@ interface Candidate {
     supportDistance: number;
 }
 
-/** Of overlapping candidates, the one with the most words wins, then the one with the nearest cue, then the first. */
+/** The candidate with the most words comes first, then the one with the nearest cue, then a translation before a rewording. */
+function compareCandidates(a: Candidate, b: Candidate): number {
+    if (a.wordCount !== b.wordCount) {
+        return b.wordCount - a.wordCount;
+    }
+    if (a.supportDistance !== b.supportDistance) {
+        return a.supportDistance - b.supportDistance;
+    }
+    return Number(b.replacements[0].isTranslation) - Number(a.replacements[0].isTranslation);
+}
+
+/** The replacements of the best candidates that do not overlap, in text order. */
 function selectReplacements(candidates: Candidate[]): Replacement[] {
     const selected: Replacement[] = [];
-    candidates.sort(
-        (a, b) =>
-            b.wordCount - a.wordCount || Number(a.supportDistance > b.supportDistance) - Number(a.supportDistance < b.supportDistance),
-    );
-    for (const { replacements } of candidates) {
+    for (const { replacements } of [...candidates].sort(compareCandidates)) {
         if (!replacements.some(({ start, end }) => selected.some(other => start < other.end && other.start < end))) {
             selected.push(...replacements);
         }
@@ -84,16 +92,16 @@ function isCompleteTranslation(pieces: GlossaryPiece[]): boolean {
 /** Indexes `data` once, and returns a function that creates the glossary for a text. */
 export function createGlossaryFactory(data: GlossaryData, language: Language): (wholeText: string) => Glossary {
     const index = buildPatternIndex(data, language);
-    const cueMatchers = new Map<string, CueMatcher>();
+    const cuesBySource = new Map<string, Cues>();
 
-    function getCueMatcher(cues: string): CueMatcher {
-        const matcher = cueMatchers.get(cues) ?? compileCues(cues, data.topics);
-        cueMatchers.set(cues, matcher);
-        return matcher;
+    function getCues(source: string): Cues {
+        const cues = cuesBySource.get(source) ?? compileCues(source, data.topics);
+        cuesBySource.set(source, cues);
+        return cues;
     }
 
     return wholeText => {
-        const getSupportDistance = createContextResolver(wholeText, getCueMatcher);
+        const getSupportDistance = createContextResolver(wholeText, getCues);
         const piecesBySentence = new Map<string, GlossaryPiece[]>();
 
         function findPieces(text: string): GlossaryPiece[] {

@@ -2,6 +2,20 @@ import type { Language } from '~/modules/language';
 
 const LONG_VOWEL_ENDING = /(aa|ee|oo|uu)([^aeiouw])$/;
 const SHORT_VOWEL_ENDING = /[^aeiou][aeiou][bdfgklmnprst]$/;
+const CONTRACTIONS = new Map(
+    Object.entries({
+        "I'm": 'I am',
+        "I'll": 'I will',
+        "you're": 'you are',
+        "we're": 'we are',
+        "it's": 'it is',
+        "that's": 'that is',
+        "that'll": 'that will',
+        "there's": 'there is',
+        "what's": 'what is',
+        "don't": 'do not',
+    }),
+);
 
 /** The spellings of a Dutch word before a suffix that starts with a vowel. Spelling does not show stress, so there can be several. */
 function getDutchStems(word: string): string[] {
@@ -41,4 +55,12 @@ export function getDiminutiveForms(noun: string): string[] {
 /** The possible forms in -e of a Dutch `adjective`. */
 export function getAdjectiveForms(adjective: string): string[] {
     return getDutchStems(adjective).map(stem => `${stem}e`);
+}
+
+/** Spells out the English contractions that are whole words of `text`: "I'm" becomes "I am". */
+export function expandContractions(text: string): string {
+    return text
+        .split(' ')
+        .map(word => CONTRACTIONS.get(word) ?? word)
+        .join(' ');
 }

@@ -1,6 +1,6 @@
 import type { Language } from '~/modules/language';
 import { type Grammar, PRONOUN_CASES } from './glossary-data';
-import { getAdjectiveForms, getDiminutiveForms, getPluralForms } from './inflection';
+import { expandContractions, getAdjectiveForms, getDiminutiveForms, getPluralForms } from './inflection';
 import { getWordKey, type Token } from './tokenize';
 
 export const INFLECTED_FORM_INDEX = 1;
@@ -102,8 +102,7 @@ function joinParticle(particle: PatternWord, verb: PatternWord): PatternWord {
     return { ...verb, formIndexes };
 }
 
-/** Compiles `source` to one pattern for each combination of its optional words. */
-export function compilePatterns(source: string, language: Language, grammar: Grammar): Pattern[] {
+function compileVariants(source: string, language: Language, grammar: Grammar): Pattern[] {
     const flags = {
         isAbbreviation: source.includes('.'),
         requiresClauseStart: source.startsWith('^'),
@@ -127,6 +126,12 @@ export function compilePatterns(source: string, language: Language, grammar: Gra
             { ...flags, words: joinedWords, hasJoinedVerb: true },
         ];
     });
+}
+
+/** Compiles `source` to one pattern for each combination of its optional words and for each spelling of its contractions. */
+export function compilePatterns(source: string, language: Language, grammar: Grammar): Pattern[] {
+    const spellings = new Set([source, language === 'en' ? expandContractions(source) : source]);
+    return [...spellings].flatMap(spelling => compileVariants(spelling, language, grammar));
 }
 
 export function matchesWord(word: PatternWord, token: Token): boolean {

@@ -1,7 +1,7 @@
-import { endsClause, type Match, startsClause } from './find-matches';
+import type { Match } from './find-matches';
 import type { Grammar } from './glossary-data';
 import { renderTemplate } from './template';
-import type { Token } from './tokenize';
+import { endsClause, startsClause, type Token } from './tokenize';
 
 /** Characters between the words of a match that a replacement would lose. */
 const SIGNIFICANT_SYMBOL = /[\p{Sc}\p{So}()[\]"“”]/u;
@@ -18,6 +18,17 @@ export interface Replacement {
     text: string;
     /** Whether `text` is in the target language, and not a rewording in the source language. */
     isTranslation: boolean;
+}
+
+function coversSegment({ firstIndex, lastIndex }: Match, tokens: Token[]): boolean {
+    return tokens.every((token, index) => (index >= firstIndex && index <= lastIndex) || token.role === 'courtesy');
+}
+
+/** Whether a hyphen joins the match to another word, as "UWV" is joined in "UWV-kantoor". */
+function isPartOfCompound({ firstIndex, lastIndex }: Match, { text, tokens }: TokenizedSentence): boolean {
+    const isJoinedToNext = (index: number): boolean =>
+        index >= 0 && tokens[index + 1]?.start === tokens[index].end + 1 && text[tokens[index].end] === '-';
+    return isJoinedToNext(firstIndex - 1) || isJoinedToNext(lastIndex);
 }
 
 function getCharacterRange(match: Match, { text, tokens }: TokenizedSentence): { start: number; end: number } {
@@ -55,7 +66,7 @@ export function getReplacements(match: Match, sentence: TokenizedSentence, gramm
     if (lacksQuestionMark || SIGNIFICANT_SYMBOL.test(sentence.text.slice(range.start, range.end))) {
         return [];
     }
-    if (segment !== undefined && match.firstIndex === 0 && match.lastIndex === sentence.tokens.length - 1) {
+    if (segment !== undefined && coversSegment(match, sentence.tokens)) {
         return translate(segment);
     }
     if (clause !== undefined && startsClause(sentence.tokens, match.firstIndex) && endsClause(sentence.tokens, match.lastIndex)) {
@@ -64,12 +75,18 @@ export function getReplacements(match: Match, sentence: TokenizedSentence, gramm
     if (match.crossesClauses) {
         return [];
     }
+    if (rewrite !== undefined) {
+        return getRewriteReplacements(match, rewrite, sentence, grammar);
+    }
+    if (isPartOfCompound(match, sentence)) {
+        return [];
+    }
+    const name = sentence.text.slice(range.start, range.end);
     if (description !== undefined) {
-        const name = sentence.text.slice(range.start, range.end);
         return [{ ...range, text: `${name} (${renderTemplate(description, match.captures, grammar)})`, isTranslation: true }];
     }
-    if (term !== undefined) {
-        return translate(term);
-    }
-    return rewrite === undefined ? [] : getRewriteReplacements(match, rewrite, sentence, grammar);
+    // In "burgerservicenummer (BSN)" the acronym follows its own expansion.
+    const isExplainedAcronym =
+        sentence.text.startsWith(`(${name})`, range.start - 1) && term?.toLowerCase().includes(`(${name.toLowerCase()})`);
+    return term === undefined || isExplainedAcronym ? [] : translate(term);
 }
