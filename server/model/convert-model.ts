@@ -1,27 +1,35 @@
-/** Usage: convert-model.ts DIRECTION MARIAN_GZIP_PATH OUTPUT_DIRECTORY */
+/** Usage: convert-model.ts DIRECTION MARIAN_GZIP_PATH OUTPUT_DIRECTORY, where OUTPUT_DIRECTORY already has the vocabulary. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { directionSchema } from '~/modules/language';
-import { getModelFiles } from '~/modules/translator/neural/model-files';
-import { addDecoderGraph } from './decoder-graph';
+import { directionSchema, type Direction } from '~/modules/language';
+import { getModelFiles, VOCABULARY_FILE } from '~/modules/translator/neural/model-files';
+import { createTokenizer } from '~/modules/translator/neural/tokenizer';
+import { addDecoderLayers } from './decoder-graph';
 import { addEncoderGraph } from './encoder-graph';
 import { GraphBuilder } from './graph-builder';
 import { LayerBuilder } from './layer-builder';
 import { parseMarianWeights } from './marian-weights';
+import { addScreenedOutputLayer } from './output-layer';
+import { computeOutputScreen } from './output-screen';
+import { sampleHiddenVectors } from './sample-hidden-vectors';
 import { WeightsFile } from './weights-file';
 
-const [direction, marianPath, outputDirectory] = process.argv.slice(2);
-const files = getModelFiles(directionSchema.parse(direction));
-const weights = parseMarianWeights(gunzipSync(readFileSync(marianPath)));
-const weightsFile = new WeightsFile(files.weights);
+async function convertModel(direction: Direction, marianPath: string, outputDirectory: string): Promise<void> {
+    const weights = parseMarianWeights(gunzipSync(readFileSync(marianPath)));
+    const tokenizer = createTokenizer(JSON.parse(readFileSync(path.join(outputDirectory, VOCABULARY_FILE), 'utf8')));
+    const screen = await computeOutputScreen(weights, await sampleHiddenVectors(direction, weights, tokenizer));
 
-function writeGraph(fileName: string, addGraph: (layers: LayerBuilder) => void): void {
-    const graph = new GraphBuilder(fileName, weightsFile);
-    addGraph(new LayerBuilder(graph, weights));
-    writeFileSync(path.join(outputDirectory, fileName), graph.encodeModel());
+    const files = getModelFiles(direction);
+    const weightsFile = new WeightsFile(files.weights);
+    const encoder = new LayerBuilder(new GraphBuilder('encoder', weightsFile), weights);
+    const decoder = new LayerBuilder(new GraphBuilder('decoder', weightsFile), weights);
+    addEncoderGraph(encoder);
+    addScreenedOutputLayer(decoder, addDecoderLayers(decoder), screen);
+
+    writeFileSync(path.join(outputDirectory, files.encoder), encoder.graph.encodeModel());
+    writeFileSync(path.join(outputDirectory, files.decoder), decoder.graph.encodeModel());
+    writeFileSync(path.join(outputDirectory, files.weights), weightsFile.getBytes());
 }
 
-writeGraph(files.encoder, addEncoderGraph);
-writeGraph(files.decoder, addDecoderGraph);
-writeFileSync(path.join(outputDirectory, files.weights), weightsFile.getBytes());
+void convertModel(directionSchema.parse(process.argv[2]), process.argv[3], process.argv[4]);

@@ -29,8 +29,8 @@ function addSourceAttention(layers: LayerBuilder, input: Value, mask: Value, lay
     });
 }
 
-/** Adds the graph that computes one output token for each row of a batch. */
-export function addDecoderGraph(layers: LayerBuilder): void {
+/** Adds one decoder step for a batch, and returns the hidden vectors that an output layer maps to tokens. */
+export function addDecoderLayers(layers: LayerBuilder): Value {
     const { graph } = layers;
     const mask = graph.addInput('mask', DataType.FLOAT, ['rows', 1, 1, 'length']);
     const state = graph.addInput('state', DataType.FLOAT, ['rows', STATE_SIZE]);
@@ -46,9 +46,5 @@ export function addDecoderGraph(layers: LayerBuilder): void {
         hidden = layers.addFeedForward(hidden, `decoder_l${layer}_ffn`);
     }
     graph.addOutput('next_state', DataType.FLOAT, graph.addNode('Concat', nextStates, { axis: 1 }));
-
-    const logits = layers.addLinear(hidden, { matrix: 'Wemb', bias: 'decoder_ff_logit_out_b', quantizedAs: 'none' });
-    const scoredIds = graph.addInput('scored_ids', DataType.INT32, ['scored']);
-    graph.addOutput('scores', DataType.FLOAT, graph.addNode('Gather', [logits, scoredIds], { axis: 1 }));
-    graph.addOutput('best_ids', DataType.INT32, graph.addCast(graph.addNode('ArgMax', [logits], { axis: 1 }), DataType.INT32));
+    return hidden;
 }

@@ -35,7 +35,7 @@ export class GraphBuilder {
 
     constructor(
         name: string,
-        private readonly weightsFile: WeightsFile,
+        readonly weightsFile: WeightsFile,
     ) {
         this.graph = new onnx.GraphProto({ name });
     }

@@ -6,29 +6,50 @@ export const HEAD_COUNT = 8;
 export const HEAD_WIDTH = MODEL_WIDTH / HEAD_COUNT;
 
 const NORM_EPSILON = 1e-6;
-const INPUT_ZERO_POINT = 128;
+export const INPUT_ZERO_POINT = 128;
+
+/** An int8 matrix stored as [outputSize, inputSize], with a bias for each output, and one scale for each or for all. */
+export interface QuantizedLayer {
+    values: Int8Array;
+    scales: Float32Array;
+    biases: Float32Array;
+}
 
 interface LinearLayer {
     matrix: string;
     bias?: string;
-    /** The matrix whose input multiplier applies. Defaults to `matrix`. */
-    quantizedAs?: string;
     /** A factor on the output. */
     scale?: number;
+}
+
+function transposeMatrix(values: Int8Array, rowCount: number): Int8Array {
+    const columnCount = values.length / rowCount;
+    const transposed = new Int8Array(values.length);
+    for (let row = 0; row < rowCount; row++) {
+        for (let column = 0; column < columnCount; column++) {
+            transposed[column * rowCount + row] = values[row * columnCount + column];
+        }
+    }
+    return transposed;
 }
 
 /** Adds the layers that the encoder and the decoder share. Activations have the shape [rows, MODEL_WIDTH]. */
 export class LayerBuilder {
     constructor(
         readonly graph: GraphBuilder,
-        private readonly weights: MarianWeights,
+        readonly weights: MarianWeights,
     ) {}
 
+    /** Returns the int8 values of the tokens' embeddings, as floats. */
+    addEmbeddingRows(tokenIds: Value): Value {
+        const { values } = this.weights.getMatrix('Wemb');
+        const table = this.graph.addWeight('Wemb', values, [values.length / MODEL_WIDTH, MODEL_WIDTH]);
+        return this.graph.addCast(this.graph.addNode('Gather', [table, tokenIds]), DataType.FLOAT);
+    }
+
     addEmbedding(tokenIds: Value): Value {
-        const { graph } = this;
-        const { values, multiplier } = this.weights.getMatrix('Wemb');
-        const rows = graph.addNode('Gather', [graph.addWeight('Wemb', values, [values.length / MODEL_WIDTH, MODEL_WIDTH]), tokenIds]);
-        return graph.addNode('Mul', [graph.addCast(rows, DataType.FLOAT), graph.addScalar(Math.sqrt(MODEL_WIDTH) / multiplier)]);
+        const scale = Math.sqrt(MODEL_WIDTH) / this.weights.getMatrix('Wemb').multiplier;
+        return this.graph.addNode('Mul', [this.addEmbeddingRows(tokenIds), this.graph.addScalar(scale)]);
     }
 
     /** `positions` is a float tensor of the shape [rows, 1]. */
@@ -41,23 +62,29 @@ export class LayerBuilder {
         return graph.addNode('Add', [embedding, graph.addNode('Sin', [angles])]);
     }
 
-    /** Adds an int8 product. The input is quantized with a stored multiplier, so a row's result does not depend on the other rows. */
-    addLinear(input: Value, { matrix, bias, quantizedAs = matrix, scale = 1 }: LinearLayer): Value {
-        const { graph, weights } = this;
-        const { values, multiplier } = weights.getMatrix(matrix);
-        const biasValues = bias ? weights.getFloats(bias).map(value => value * scale) : new Float32Array(MODEL_WIDTH);
-        const storedMatrix = graph.addWeight(matrix, values, [biasValues.length, values.length / biasValues.length]);
-        const inputScale = graph.addScalar(1 / weights.getInputMultiplier(quantizedAs));
-        const inputZeroPoint = graph.addConstant(Uint8Array.of(INPUT_ZERO_POINT), []);
+    addQuantization(input: Value, inputScale: number): Value {
+        return this.graph.addNode('QuantizeLinear', [input, this.graph.addScalar(inputScale), this.addZeroPoint()]);
+    }
+
+    /** Adds an int8 product. `inputScale` is a constant, so a row's result does not depend on the other rows. */
+    addQuantizedProduct(input: Value, inputScale: number, name: string, { values, scales, biases }: QuantizedLayer): Value {
+        const { graph } = this;
         return graph.addNode('MatMulIntegerToFloat', [
-            graph.addNode('QuantizeLinear', [input, inputScale, inputZeroPoint]),
-            graph.addNode('Transpose', [storedMatrix]),
-            inputScale,
-            graph.addScalar(scale / multiplier),
-            inputZeroPoint,
+            this.addQuantization(input, inputScale),
+            graph.addWeight(name, transposeMatrix(values, biases.length), [values.length / biases.length, biases.length]),
+            graph.addScalar(inputScale),
+            graph.addWeight(`${name}_scale`, scales),
+            this.addZeroPoint(),
             '',
-            graph.addWeight(`${matrix}_bias`, biasValues),
+            graph.addWeight(`${name}_bias`, biases),
         ]);
+    }
+
+    addLinear(input: Value, { matrix, bias, scale = 1 }: LinearLayer): Value {
+        const { values, multiplier } = this.weights.getMatrix(matrix);
+        const biases = bias ? this.weights.getFloats(bias).map(value => value * scale) : new Float32Array(MODEL_WIDTH);
+        const scales = Float32Array.of(scale / multiplier);
+        return this.addQuantizedProduct(input, 1 / this.weights.getInputMultiplier(matrix), matrix, { values, scales, biases });
     }
 
     addResidualNorm(output: Value, residual: Value, prefix: string): Value {
@@ -77,5 +104,9 @@ export class LayerBuilder {
         const queries = this.addLinear(input, { matrix: `${prefix}_Wq`, bias: `${prefix}_bq`, scale: 1 / Math.sqrt(HEAD_WIDTH) });
         const heads = this.graph.addReshape(attend(queries), [-1, MODEL_WIDTH]);
         return this.addResidualNorm(this.addLinear(heads, { matrix: `${prefix}_Wo`, bias: `${prefix}_bo` }), input, `${prefix}_Wo`);
+    }
+
+    private addZeroPoint(): Value {
+        return this.graph.addConstant(Uint8Array.of(INPUT_ZERO_POINT), []);
     }
 }

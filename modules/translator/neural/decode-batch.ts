@@ -74,7 +74,7 @@ async function runDecoderStep(decoder: ModelSession, { rows, tensors }: Batch, s
         ...tensors,
         token_ids: createIntegerTensor(rows.map(row => row.hypothesis.outputIds.at(-1) ?? END_TOKEN_ID)),
         positions: createIntegerTensor(rows.map(row => row.hypothesis.outputIds.length)),
-        scored_ids: createIntegerTensor(scoredIds),
+        scored_ids: createIntegerTensor(rows.flatMap(() => scoredIds)).reshape([rows.length, scoredIds.length]),
     });
     const bestIds = outputs.best_ids.data as Int32Array;
     const nextState = outputs.next_state as RowTensor;
@@ -102,7 +102,7 @@ function removeSettledRows({ rows, tensors }: Batch): void {
 /** Translates the jobs together with greedy decoding, and settles each one as soon as its sentence ends. */
 export async function decodeBatch(model: NeuralModel, jobs: SentenceJob[]): Promise<void> {
     const rows = jobs.map(job => ({ job, hypothesis: new Hypothesis(job.input, model.tokenizer) })).filter(row => !settleRow(row));
-    // END_TOKEN_ID keeps the tensor from being empty.
+    // These tokens are candidates at every step, whatever the output screen selects.
     const scoredIds = [END_TOKEN_ID, ...new Set(rows.flatMap(row => row.hypothesis.preferredIds))];
     const batch = await encodeRows(model.encoder, rows);
     while (batch.rows.length > 0) {
