@@ -57,7 +57,7 @@ export function ResultCard({
             {!outcome && <Skeleton />}
             <ResultNote result={result} />
             {isSingleWord(sourceText) && <WordAlternatives word={sourceText} lang={request.source} />}
-            <View className="-mb-1 -mr-1 flex-row flex-wrap items-center">
+            <View className="-mb-1 -ml-1 -mr-1.5 flex-row flex-wrap items-center">
                 {request.target === 'nl' && (
                     <SegmentedControl
                         isCompact

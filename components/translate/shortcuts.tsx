@@ -28,8 +28,8 @@ export function Shortcuts(): ReactNode {
                     aria-label={t(`shortcut.${name}`)}
                     pressedScale={0.9}
                     onPress={() => router.navigate(`/${name}`)}
-                    containerClassName="grow px-0.5 min-[370px]:min-w-[90px]"
-                    className="items-center gap-0.5">
+                    containerClassName="grow px-0.5"
+                    className="items-center gap-0.5 min-[370px]:min-w-[86px]">
                     <Icon name={icon} size={34} />
                     <Text size="sm" weight="medium">
                         {t(`shortcut.${name}`)}

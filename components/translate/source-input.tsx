@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TextInput } from '~/components/ui/text-input';
 import type { Language } from '~/modules/language';
+import { useIsTallWindow } from './hooks/use-is-tall-window';
 import { isLongText } from './text-length';
 
 /** Five lines. Beyond them the input scrolls, so the result stays in view. */
@@ -24,6 +25,7 @@ export function SourceInput({ text, language, isExpanded, autoFocus, onChangeTex
     const { t } = useTranslation('translate');
     const windowHeight = useWindowDimensions().height;
     const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+    const isTallWindow = useIsTallWindow();
     const isLong = isLongText(text);
     const compactHeight = isLong ? MAX_HEIGHT.longText : MAX_HEIGHT.shortText;
 
@@ -35,7 +37,11 @@ export function SourceInput({ text, language, isExpanded, autoFocus, onChangeTex
             value={text}
             autoFocus={autoFocus}
             onChangeText={onChangeText}
-            className={classNames('mx-gutter px-0 py-1', isLong ? 'text-lg' : 'text-xl', isKeyboardVisible ? 'min-h-9' : 'min-h-[92px]')}
+            className={classNames(
+                'mx-gutter px-0 py-1',
+                isLong ? 'text-lg' : 'text-xl',
+                isTallWindow && !isKeyboardVisible ? 'min-h-[92px]' : 'min-h-11',
+            )}
             style={{ maxHeight: isExpanded && !isKeyboardVisible ? windowHeight * EXPANDED_WINDOW_FRACTION : compactHeight }}
         />
     );

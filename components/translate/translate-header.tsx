@@ -2,16 +2,14 @@ import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '~/components/ui/icon-button';
 import { OfflineBadge } from '~/components/ui/offline-badge';
 import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 import { useIsOnline } from '~/hooks/use-connectivity';
+import { useIsTallWindow } from './hooks/use-is-tall-window';
 import { KeyboardCollapsible } from './keyboard-collapsible';
 import { Shortcuts } from './shortcuts';
-
-/** Below this window height, the keyboard leaves no room for the title bar. */
-const MIN_TALL_WINDOW_HEIGHT = 760;
 
 function TitleBar(): ReactNode {
     const { t } = useTranslation('translate');
@@ -35,7 +33,7 @@ function TitleBar(): ReactNode {
 }
 
 export const TranslateHeader = memo(function TranslateHeader(): ReactNode {
-    const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+    const isTallWindow = useIsTallWindow();
     return (
         <>
             {isTallWindow && <TitleBar />}

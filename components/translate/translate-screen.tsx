@@ -8,6 +8,7 @@ import type { SessionInput } from '~/modules/translate-session/session-state';
 import { ActionBar } from './action-bar';
 import { DirectionBar } from './direction-bar';
 import { DirectionSuggestion } from './direction-suggestion';
+import { EmptyHint } from './empty-hint';
 import { useReopenedTranslation } from './hooks/use-reopened-translation';
 import { useSourceBox, type SourceMode } from './hooks/use-source-box';
 import { useTranslateSession } from './hooks/use-translate-session';
@@ -77,7 +78,7 @@ export function TranslateScreen(): ReactNode {
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
                 className="flex-1"
-                contentContainerClassName="pb-12">
+                contentContainerClassName="grow pb-12">
                 {!sourceBox.isCollapsed && (
                     <>
                         <SourceInput
@@ -90,7 +91,7 @@ export function TranslateScreen(): ReactNode {
                         {sourceToolbar}
                     </>
                 )}
-                <View className="gap-2.5 px-gutter">
+                <View className="grow gap-2.5 px-2 min-[360px]:px-gutter">
                     {status !== 'too-long' && (
                         <DirectionSuggestion text={input.text} source={input.source} onAccept={actions.correctDirection} />
                     )}
@@ -106,7 +107,12 @@ export function TranslateScreen(): ReactNode {
                         />
                     )}
                     {!result && status !== 'empty' && <StatusCard status={status} error={error} onRetry={submitText} />}
-                    {status === 'empty' && <OfflinePackOffer />}
+                    {status === 'empty' && (
+                        <>
+                            <OfflinePackOffer />
+                            <EmptyHint />
+                        </>
+                    )}
                 </View>
             </ScrollView>
             <ActionBar
