@@ -3,9 +3,9 @@ import path from 'node:path';
 import { createLexicon, type Lexicon } from '~/modules/lexicon/lexicon';
 import { buildDirectoryOnce } from '../resources/build-directory';
 import { fetchResource } from '../resources/fetch-resource';
+import { hashSourceFiles } from '../resources/hash-source-files';
 import { runBuildScript } from '../resources/run-build-script';
 import type { ServerContext } from '../server-context';
-import { hashSourceFiles } from './hash-source-files';
 import { ALL_SOURCES } from './lexicon-sources';
 
 const BUILD_SCRIPT = path.join(__dirname, 'build', 'build-lexicon-script.ts');

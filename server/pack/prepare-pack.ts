@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { packManifestSchema, type PackManifest } from '~/modules/api/schemas/offline-pack';
-import { hashSourceFiles } from '../lexicon/hash-source-files';
 import type { PreparedLexicon } from '../lexicon/prepare-lexicon';
 import { buildDirectoryOnce } from '../resources/build-directory';
+import { hashSourceFiles } from '../resources/hash-source-files';
 import { runBuildScript } from '../resources/run-build-script';
 import type { ServerContext } from '../server-context';
 import { MANIFEST_FILE } from './write-pack';
