@@ -12,6 +12,8 @@ function createMetroConfig(projectDirectory) {
     const config = getDefaultConfig(projectDirectory);
     config.watchFolders = [ROOT_DIRECTORY];
     config.resolver.blockList = [config.resolver.blockList, DATA_DIRECTORY_PATTERN].flat();
+    // A release build inlines this address, but Metro leaves it out of the cache key and would reuse that of an earlier build.
+    config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
     return withNativeWind(config, {
         input: path.join(ROOT_DIRECTORY, 'theme', 'global.css'),

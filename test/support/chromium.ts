@@ -30,7 +30,8 @@ export interface AppOptions extends BrowserContextOptions {
 /** Opens the browser preview in a new Chromium, as a fresh install on a phone-sized screen. The caller closes `browser`. */
 export async function launchApp(previewUrl: string, { serverUrl, path = '/', microphoneFile, cameraFile, ...contextOptions }: AppOptions) {
     const args = ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'];
-    const permissions = ['clipboard-read', 'clipboard-write', ...(contextOptions.permissions ?? [])];
+    // A page that was loaded in airplane mode needs `local-network-access` to reach a loopback backend afterwards.
+    const permissions = ['clipboard-read', 'clipboard-write', 'local-network-access', ...(contextOptions.permissions ?? [])];
     if (microphoneFile) {
         args.push(`--use-file-for-fake-audio-capture=${microphoneFile}`);
         permissions.push('microphone');
@@ -74,6 +75,9 @@ export async function setAirplaneMode(page: Page, isEnabled: boolean) {
         );
     }
     await context.setOffline(isEnabled);
+    if (!isEnabled) {
+        await context.unroute(previewFiles);
+    }
 }
 
 /** Returns the stored records of a collection, such as `history`, oldest first. */
