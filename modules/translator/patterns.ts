@@ -1,3 +1,4 @@
+import { getTextAfter, getTextBefore } from './segmentation/neighbor-words';
 import type { TextRange } from './segmentation/text-range';
 
 const WORD_CHARACTER = /[\p{L}\d]/u;
@@ -29,14 +30,15 @@ export interface MatchInContext {
     after: string;
 }
 
-const CONTEXT_LENGTH = 40;
-
 /** Replaces each match of the global `pattern`, except those for which `getReplacement` returns undefined. */
 export function replaceInContext(text: string, pattern: RegExp, getReplacement: (match: MatchInContext) => string | undefined): string {
     return text.replace(pattern, (matchedText: string, ...parameters) => {
         const start: number = parameters[parameters.length - 2];
-        const end = start + matchedText.length;
-        const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-        return getReplacement({ groups: parameters.slice(0, -2), before, after: text.slice(end, end + CONTEXT_LENGTH) }) ?? matchedText;
+        const match = {
+            groups: parameters.slice(0, -2),
+            before: getTextBefore(text, start),
+            after: getTextAfter(text, start + matchedText.length),
+        };
+        return getReplacement(match) ?? matchedText;
     });
 }

@@ -13,7 +13,13 @@ function startTranslations(sentences: string[], request: TranslateRequest, trans
     const translateAtIndex: TranslateAtIndex = async (index, formality) =>
         isNameLine(sentences[index], sentences[index - 1], sentences[index + 1])
             ? sentences[index]
-            : runSentencePipeline(sentences[index], { source, formality, glossary, translateSentence });
+            : runSentencePipeline(sentences[index], {
+                  source,
+                  formality,
+                  glossary,
+                  translateSentence,
+                  previousSentence: sentences[index - 1],
+              });
     return source === 'en'
         ? translateWithUniformFormality(sentences, request.formality, translateAtIndex)
         : sentences.map((_, index) => translateAtIndex(index));

@@ -14,6 +14,9 @@ const FORMAL_VERBS = new Map([
     ...Object.entries({ ga: 'gaat', sta: 'staat', versta: 'verstaat', hou: 'houdt', rij: 'rijdt' }),
 ]);
 const INFORMAL_VERBS = new Map([...[...FORMAL_VERBS].reverse().map(([informal, formal]) => [formal, informal] as const), ['heeft', 'heb']]);
+/** At the start of a question, these endings identify a verb that is not listed: "accepteer", "levert". */
+const UNLISTED_STEM = /^(?!wanneer|meneer|alweer|ongeveer)\p{L}{3,}eer$/u;
+const UNLISTED_CONJUGATED_VERB = /^\p{L}{2,}(?:er|el|ur|[dfgkmpw])t$/u;
 /** Verbs that are the same before "je" and "u". */
 const INVARIANT_VERBS = createWordSet(
     'kan mag moet weet eet heet zit zou zal had was kon wilde moest mocht ging kwam deed zag wist dacht vond zei werd',
@@ -44,13 +47,20 @@ function getAgreeingVerb(verb: string, pronoun: string, before: string, after: s
     if (ENDS_WITH_SUBJECT.test(before)) {
         return undefined;
     }
+    const isQuestion = after.includes('?');
+    const opensQuestion = isQuestion && QUESTION_START.test(before);
     if (pronoun === 'u') {
-        const isImperative = IMPERATIVE_STEMS.has(verb) && /(?:^|, )$/.test(before) && !after.includes('?');
-        return isImperative || (ENDS_WITH_ELLIPTIC_SUBJECT.test(before) && !after.includes('?')) ? undefined : FORMAL_VERBS.get(verb);
+        const isImperative = IMPERATIVE_STEMS.has(verb) && /(?:^|, )$/.test(before);
+        if (!isQuestion && (isImperative || ENDS_WITH_ELLIPTIC_SUBJECT.test(before))) {
+            return undefined;
+        }
+        return FORMAL_VERBS.get(verb) ?? (opensQuestion && UNLISTED_STEM.test(verb) ? `${verb}t` : undefined);
     }
     // A verb in "t" may also have a third-person subject: "Heeft je moeder gebeld?", "Dat helpt je niet".
-    const isSubject = pronoun === 'jij' || (QUESTION_START.test(before) && after.includes('?') && startsWithNonNoun(after));
-    return SECOND_PERSON_ONLY_VERBS.has(verb) || isSubject ? INFORMAL_VERBS.get(verb) : undefined;
+    if (opensQuestion && startsWithNonNoun(after)) {
+        return INFORMAL_VERBS.get(verb) ?? (UNLISTED_CONJUGATED_VERB.test(verb) ? verb.slice(0, -1) : undefined);
+    }
+    return pronoun === 'jij' || SECOND_PERSON_ONLY_VERBS.has(verb) ? INFORMAL_VERBS.get(verb) : undefined;
 }
 
 /** Corrects verbs that are conjugated for the other form of address: "Kun u", "Wilt je", "je heeft". */

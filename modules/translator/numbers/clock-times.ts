@@ -1,5 +1,5 @@
 import type { Language } from '~/modules/language';
-import type { ProtectSpan } from '~/modules/translator/spans/span-table';
+import type { ProtectedSpan, ProtectSpan } from '~/modules/translator/spans/span-table';
 import { formatClockTime, type ClockTime } from './clock-time';
 import { replaceDutchClockTimes } from './dutch-clock-times';
 import { replaceEnglishClockTimes } from './english-clock-times';
@@ -19,16 +19,22 @@ function spellDutchTime({ hour, minute }: ClockTime): string {
     return `${distance === 15 ? 'kwart' : spellNumber(distance, 'nl')} ${minute > anchorMinute ? 'over' : 'voor'} ${anchor}`;
 }
 
-function formatDutchTime(time: ClockTime): string {
-    return time.isSpelled && time.minute > 0 && time.minute % 5 === 0 ? spellDutchTime(time) : `${formatClockTime(time)} uur`;
+/** Matches the model's renderings of `time`, with the "a.m." or "p.m." that it tends to guess, and with `unitWords`. */
+function getOutputPattern({ hour, minute }: ClockTime, unitWords: string): string {
+    const hours = `0?(?:${(hour % 12) + 12}|${hour}|${hour % 12})`;
+    const minutes = `(?:[:.uh]${String(minute).padStart(2, '0')})${minute === 0 ? `|(?= ?(?:[ap]\\.?m|uur|o'clock)\\b)` : ''}`;
+    return String.raw`${hours}(?:${minutes})(?: ?(?:[ap]\.m(?:\.(?!["')]*$))?|[ap]m|${unitWords})(?![a-z]))?`;
 }
 
-/** Matches the model's renderings of `time`, with the "a.m." or "p.m." that it tends to guess. */
-function getOutputPattern({ hour, minute }: ClockTime): string {
-    const hours = `0?(?:${hour % 12}|${(hour % 12) + 12}|${hour})`;
-    const suffix = String.raw` ?(?:[ap]\.m(?:\.(?!["')]*$))?|[ap]m|uur|u|h|hours|hrs|o'clock)(?![a-z])`;
-    const minutes = `[:.uh]${String(minute).padStart(2, '0')}`;
-    return `${hours}(?:${minutes}(?:${suffix})?${minute === 0 ? `|${suffix}` : ''})`;
+function createTimeSpan(time: ClockTime, source: Language): ProtectedSpan {
+    const inlineText = formatClockTime(time);
+    if (source === 'nl') {
+        return { translation: inlineText, inlineText, outputPattern: getOutputPattern(time, "hours|hrs|h|o'clock") };
+    }
+    // Dutch puts "uur" after a time in digits, never after one in words.
+    return time.isSpelled && time.minute > 0 && time.minute % 5 === 0
+        ? { translation: spellDutchTime(time), inlineText, outputPattern: getOutputPattern(time, 'uur|u') }
+        : { translation: inlineText, inlineText, outputPattern: getOutputPattern(time, 'u') };
 }
 
 /** Writes every clock time of `text` as digits that mean the same in both languages: "half negen" becomes "8:30". */
@@ -38,11 +44,5 @@ export function rewriteClockTimes(text: string, language: Language): string {
 
 /** Masks the clock times of `sentence`. The model gets digits, and the output gets the target language's own form. */
 export function protectClockTimes(sentence: string, source: Language, protectSpan: ProtectSpan): string {
-    return CLOCK_TIME_REPLACERS[source](sentence, time =>
-        protectSpan({
-            translation: source === 'en' ? formatDutchTime(time) : formatClockTime(time),
-            inlineText: formatClockTime(time),
-            outputPattern: getOutputPattern(time),
-        }),
-    );
+    return CLOCK_TIME_REPLACERS[source](sentence, time => protectSpan(createTimeSpan(time, source)));
 }

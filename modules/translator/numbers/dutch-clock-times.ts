@@ -37,6 +37,11 @@ const COUNTED_NOUN = new RegExp(
     'i',
 );
 const STARTS_TIME_RANGE = /^ ?(?:[-–]|tot|en|t\/m|of) ?[012]?\d(?:[.:u][0-5]\d)? ?u(?:ur)?\b/i;
+const STARTS_AFTERNOON_RANGE = /^ ?(?:[-–]|tot|en) ?(?:(?:1[3-9]|2[0-3]) ?u(?:ur)?\b(?! per | lang)|[012]?\d[.:][0-5]\d ?u|[012]?\du)/i;
+const ENDS_TIME_RANGE = /(?:\b(?:van|tussen|open|\w+dag|ma|di|wo|do|vr|za|zo):? [012]?\d(?:[.:]\d\d)?|\du\d*) ?(?:[-–]|en) ?$/i;
+const FOLLOWS_DURATION_CUE = /\b(?:duurt|duurde|duren|binnen|elke|iedere|maximaal|minimaal) (?:\S+ ){0,3}$/i;
+const PRECEDES_DURATION_CUE =
+    /^ (?:per|lang|later|eerder|geleden|van tevoren|voor (?:vertrek|aanvang)|rijden|vliegen|reizen|wachten|slaap)\b/i;
 const STARTS_DOTTED_RANGE = /^ ?(?:[-–]|tot) ?[012]?\d\.(?:00|15|30|45)\b/;
 const ENDS_DOTTED_RANGE = /(?<![€\d]|€ )[012]?\d\.(?:00|15|30|45) ?(?:[-–]|tot) ?$/;
 
@@ -60,15 +65,28 @@ function parseSpelledTime({ groups, before, after }: MatchInContext): ClockTime 
     return createSpelledTime(hour, (isFromHalfHour ? -30 : 0) + (relation === 'over' || relation === 'na' ? minutes : -minutes));
 }
 
-/** "8.30" may be a price or a date, and "20 uur" a duration. Only the context makes them times. */
+/** "18 uur" may be a duration, and so may "2 tot 4 uur". */
+function isWholeHour(hour: number, unit: string | undefined, before: string, after: string): boolean {
+    if (FOLLOWS_DURATION_CUE.test(before) || PRECEDES_DURATION_CUE.test(after)) {
+        return false;
+    }
+    const startsRange = STARTS_AFTERNOON_RANGE.test(after) && (FOLLOWS_TIME_PREPOSITION.test(before) || FOLLOWS_DAY.test(before));
+    if (unit === undefined || startsRange) {
+        return startsRange;
+    }
+    const isInTimePosition = FOLLOWS_TIME_PREPOSITION.test(before) || ENDS_TIME_RANGE.test(before);
+    const isAbbreviated = unit.toLowerCase() === 'u';
+    return (
+        FOLLOWS_OM.test(before) ||
+        (hour < 24 && (hour > 12 || isAbbreviated) && isInTimePosition) ||
+        (isAbbreviated && STARTS_TIME_RANGE.test(after))
+    );
+}
+
+/** "8.30" may be a price or a date. Only the context makes it a time. */
 function isNumericTime({ groups: [hourText = '', separator, , unit], before, after }: MatchInContext): boolean {
     if (separator === undefined) {
-        const isAfternoon = Number(hourText) > 12 && Number(hourText) < 24;
-        const isAbbreviated =
-            unit?.toLowerCase() === 'u' &&
-            hourText !== '24' &&
-            (FOLLOWS_TIME_PREPOSITION.test(before) || /\du\d* ?(?:[-–]|en) ?$/.test(before) || STARTS_TIME_RANGE.test(after));
-        return isAbbreviated || (unit !== undefined && isAfternoon && FOLLOWS_OM.test(before));
+        return isWholeHour(Number(hourText), unit, before, after);
     }
     if (separator !== '.') {
         return !COUNTED_NOUN.test(after) && !/schaal $/i.test(before);
@@ -82,7 +100,9 @@ export function replaceDutchClockTimes(text: string, replaceTime: ReplaceClockTi
     const withNumericTimes = replaceInContext(text, NUMERIC_TIME, match => {
         const [hour = '', , minute = '0'] = match.groups;
         const time = { hour: Number(hour), minute: Number(minute), isSpelled: false, hasLeadingZero: /^0\d/.test(hour) };
-        return isNumericTime(match) && !/(?:half|kwart \w+) $/i.test(match.before) ? replaceTime(time) : undefined;
+        return isNumericTime(match) && !/(?:half|(?:kwart|vijf|tien|twintig|\d|minuten) (?:voor|over|na)) $/i.test(match.before)
+            ? replaceTime(time)
+            : undefined;
     });
     if (!SPELLED_TIME_HINT.test(withNumericTimes)) {
         return withNumericTimes;

@@ -10,15 +10,19 @@ const CARDINAL = `(?:${NUMBER_VOCABULARY.nl.smallNumbers.slice(1, MAX_SHOP_QUANT
 const QUANTITY = `(?:een )?half|anderhalf|per|${CARDINAL}(?: ?[eë]n ?(?:een ?)?half)?|\\d+(?:,\\d+)?`;
 const UNIT_HINT = /ons|pond|kwartier/i;
 const MEASURE = new RegExp(`(?<![a-zà-ÿ\\d£]|\\d[.,/])(${QUANTITY}) ?(ons|pond|kwartier)(jes?)?\\b`, 'gi');
+/** Written like a clock time: "duurt 1u45". */
+const DURATION = /\b((?:duurt|duurde|duren|reistijd:?) (?:\w+ )?)(\d\d?)(?:u| uur )([0-5]\d)\b(?! min)/gi;
 
 const STERLING_CONTEXT = /£|sterling|\b(?:Brits|Engels|Egyptisch)e? pond|Londen|Engeland|wissel|koers|biljet|briefje|\bcontant|\bboete/i;
-const FOLLOWS_PAYMENT_VERB = /\b(?:kost|kostte|kosten|betaal\w*|betalen|verdien\w*|leen\w*|voor) (?:\w+ )?$/i;
-const PRECEDES_PAYMENT_WORD = new RegExp(
-    `^ ${joinAlternatives('per betaald betalen gekost kosten waard lenen geleend verdiend fooi korting')}\\b`,
-    'i',
+const FOLLOWS_WEIGHT_CUE = /\b(?:weeg|weegt|wegen|woog|gewicht|doe \w*\s?maar|graag|mag ik)\b/i;
+/** A weight is followed by its product, and a price by anything else. */
+const PRECEDES_PRODUCT = new RegExp(
+    `^ (?!${joinAlternatives(`
+        per voor aan in op van bij met en of is was te om dat die maar meer minder extra terug nodig over
+        betaald betalen gekost kosten waard lenen geleend verdiend gekregen gegeven geven gewonnen fooi korting entree`)}\\b)[a-zA-Z]`,
 );
-/** "ons" is the pronoun in "een ons onbekende man", "dat die twee ons helpen" and "om 8 ons huis". */
-const FOLLOWS_PRONOUN_CUE = /\b(?:die|de|deze|jullie|alle|om|groep|dag|week|nummer|\w+ber) $/i;
+/** "ons" is the pronoun in "een ons onbekende man", "dat die twee ons helpen" and "om 8 ons huis", and an ounce after pounds. */
+const FOLLOWS_PRONOUN_CUE = /\b(?:die|de|deze|jullie|alle|om|groep|dag|week|nummer|\d\d pond en|\w+ber) $/i;
 const PRECEDES_PRONOUN_CUE = /^ (?:\w*bekend|vreemd|dierba|vertrouwd|toege|goed |niet |hebben|heeft)/i;
 
 function parseQuantity(quantity: string): number {
@@ -37,11 +41,10 @@ function convertMeasure({ groups, before, after }: MatchInContext, sentence: str
     if (unit === 'kwartier') {
         return Number.isInteger(quantity) && quantity > 1 ? `${quantity * 15} minuten` : undefined;
     }
-    const isPrice =
-        STERLING_CONTEXT.test(sentence) ||
-        PRECEDES_PAYMENT_WORD.test(after) ||
-        (FOLLOWS_PAYMENT_VERB.test(before) && !/^ [a-zZ]\w{2}/.test(after));
-    const isOtherSense = unit === 'pond' ? isPrice : FOLLOWS_PRONOUN_CUE.test(before) || PRECEDES_PRONOUN_CUE.test(after);
+    const isWeight =
+        !STERLING_CONTEXT.test(sentence) &&
+        (PRECEDES_PRODUCT.test(after) || FOLLOWS_WEIGHT_CUE.test(before) || quantityText.endsWith('half'));
+    const isOtherSense = unit === 'pond' ? !isWeight : FOLLOWS_PRONOUN_CUE.test(before) || PRECEDES_PRONOUN_CUE.test(after);
     if (quantity > MAX_SHOP_QUANTITY || (isOtherSense && !diminutive && quantityText !== 'per')) {
         return undefined;
     }
@@ -52,5 +55,6 @@ function convertMeasure({ groups, before, after }: MatchInContext, sentence: str
 
 /** Rewrites Dutch units that have no English equivalent: an "ons" is 100 grams, a "pond" 500, and "drie kwartier" 45 minutes. */
 export function rewriteDutchUnits(sentence: string): string {
-    return UNIT_HINT.test(sentence) ? replaceInContext(sentence, MEASURE, match => convertMeasure(match, sentence)) : sentence;
+    const text = sentence.replace(DURATION, '$1$2 uur en $3 minuten');
+    return UNIT_HINT.test(text) ? replaceInContext(text, MEASURE, match => convertMeasure(match, text)) : text;
 }

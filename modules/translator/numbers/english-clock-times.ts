@@ -26,6 +26,10 @@ const FOLLOWS_TIME_CUE = new RegExp(
     'i',
 );
 const FOLLOWS_WEAK_TIME_CUE = /\b(?:around|about|from|to|for|between|and|or|the) $/i;
+/** British English writes 8:30 as "8.30", which is also a decimal number. */
+const FOLLOWS_DOTTED_TIME_CUE =
+    /\b(?:at|until|till|before|after|departure|arrival|\w+day):? $|(?<![$£€\d])[012]?\d\.(?:00|15|30|45) ?(?:[-–]|to) ?$/i;
+const STARTS_DOTTED_RANGE = /^ ?(?:[-–]|to) ?[012]?\d\.(?:00|15|30|45)\b/;
 const FOLLOWS_DETERMINER = /\b(?:the|an?|first|second|other|one|in|each|last|top|bottom) $/i;
 /** A time is followed by punctuation or a function word. A range of counts ("five to ten people") is followed by its noun. */
 const ENDS_PHRASE = new RegExp(
@@ -99,7 +103,8 @@ function parseNumericTime({
     after,
 }: MatchInContext): ClockTime | undefined {
     const meridiem = ownMeridiem ?? inferMeridiem(Number(hourText), after);
-    const isDottedTime = separator === '.' && /\b(?:at|until|till) $/i.test(before) && ENDS_PHRASE.test(after);
+    const isDottedTime =
+        separator === '.' && (FOLLOWS_DOTTED_TIME_CUE.test(before) || STARTS_DOTTED_RANGE.test(after)) && ENDS_PHRASE.test(after);
     if (meridiem === undefined && separator !== ':' && !isDottedTime) {
         return undefined;
     }

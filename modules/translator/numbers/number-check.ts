@@ -35,9 +35,15 @@ function isExpressedInWords(key: string, translation: string, target: Language):
     return isSpelled || (NUMBER_SYNONYMS[target][key]?.test(lowerCaseTranslation) ?? false);
 }
 
+/** Returns the other spellings of `number` if it is a decade in `sourceText`: "1990s" and "jaren 90". */
+function findDecadeSpellings(number: string, sourceText: string): string[] {
+    const isDecade = /^(?:\d\d)?\d0$/.test(number) && new RegExp(`${number}'?s|jaren '?${number}`).test(sourceText);
+    return isDecade ? ['', '18', '19', '20'].map(century => century + number.slice(-2)) : [];
+}
+
 /**
  * Returns the numbers, written in digits in `sourceText`, that `translation` lacks. Other separators, a number in words, a time on the
- * other clock and a shortened decade ("1990s" and "jaren 90") count as present.
+ * other clock and a shortened decade count as present.
  */
 export function findLostNumbers(sourceText: string, translation: string, source: Language): string[] {
     const sourceNumbers = sourceText.match(NUMBER);
@@ -56,8 +62,7 @@ export function findLostNumbers(sourceText: string, translation: string, source:
     const sourceTimes: string[] = rewriteClockTimes(sourceText, source).match(/\d+:\d\d/g) ?? [];
     return missingNumbers.filter(number => {
         const times = sourceTimes.filter(time => time === number.replace('.', ':') || time.split(':').includes(number));
-        const decades = /^\d{3}0$/.test(number) && new RegExp(`${number}'?s|jaren ${number}`).test(sourceText) ? [number.slice(2)] : [];
-        return ![number, ...times, ...decades]
+        return ![number, ...times, ...findDecadeSpellings(number, sourceText)]
             .map(getComparisonKey)
             .some(key => keys.has(key) || isExpressedInWords(key, translation, target));
     });

@@ -12,7 +12,7 @@ const QUANTITY_FORMATS: Record<Language, RegExp> = {
 };
 const FOLLOWS_IDENTIFIER_LABEL = new RegExp(
     `\\b${joinAlternatives(`
-        version versie v release update build firmware ios android windows macos python java bluetooth usb hdmi web
+        version versie v release update build firmware ios android windows macos ubuntu linux chrome firefox php python java bluetooth usb hdmi web
         section chapter article art paragraph clause rule figure fig table step exercise question lesson item room gate
         artikel hoofdstuk paragraaf kamer lokaal \\w*nummer \\w*kenmerk \\w*code referentie reference ref number nr no bsn kvk ip ip-adres`)}[.:]? ?(?:is )?$|[§#] ?$`,
     'i',
@@ -30,6 +30,11 @@ export function convertSeparators(text: string, source: Language): string {
         const isQuantity = QUANTITY_FORMATS[source].test(number) && !(isIdentifier && !number.includes(','));
         return isQuantity ? number.replace(/[.,]/g, separator => (separator === '.' ? ',' : '.')) : undefined;
     });
+}
+
+/** Removes the dash of a whole Dutch amount: "€ 25,-" is "€ 25". */
+export function removeCentsDashes(dutchText: string): string {
+    return dutchText.replace(/(\d),[-–=]{1,2}(?!\d)/g, '$1');
 }
 
 export function removeSeparators(number: string): string {

@@ -19,7 +19,9 @@ const COMPOUND_NUMBERS: Record<Language, RegExp> = {
     ),
     nl: new RegExp(`\\b(${DUTCH_WORD}(?:(?:-?[eë]n-?|(?<=honderd|duizend) (?!een\\b))?${DUTCH_WORD})+)(ste)?\\b(?!-)`, 'gi'),
 };
-const COMPOUND_NUMBER_HINT: Record<Language, RegExp> = { en: /ty[ -]|hundred|thousand/i, nl: /tig|honderd|duizend/i };
+const COMPOUND_NUMBER_HINT: Record<Language, RegExp> = { en: /ty[ -]|teen |hundred|thousand/i, nl: /tig|honderd|duizend/i };
+const SPOKEN_YEAR: Record<Language, RegExp> = { en: /^(\w+teen|twenty) (.+)$/i, nl: /^(\w+tien)(?:honderd ?)?(.+)$/i };
+const FOLLOWS_YEAR_CUE = /\b(?:in|since|year|sinds|jaar|uit) $/i;
 const LARGE_SCALE = /\b(?:[mb]illion|miljoen|miljard)\b/i;
 const MAX_SPELLED_VALUE = 999_999;
 
@@ -28,12 +30,26 @@ function formatEnglishOrdinal(value: number): string {
     return value + ((!isTeen && ['th', 'st', 'nd', 'rd'][value % 10]) || 'th');
 }
 
+/** Parses "nineteen eighty-four", and "negentienhonderdvierentachtig" after a word that introduces a year. */
+function parseYear(cardinal: string, before: string, source: Language): number | undefined {
+    const [, centuryWord, rest] = SPOKEN_YEAR[source].exec(cardinal) ?? [];
+    if (centuryWord === undefined || !FOLLOWS_YEAR_CUE.test(before)) {
+        return undefined;
+    }
+    const [century = 0, yearOfCentury = 0] = [centuryWord, rest].map(words => parseCardinal(words, source));
+    return yearOfCentury >= 10 && yearOfCentury < 100 ? century * 100 + yearOfCentury : undefined;
+}
+
 /** Masks numbers such as "vierentachtig". The model gets digits, and the output gets the target language's words. */
 export function protectSpelledNumbers(sentence: string, source: Language, protectSpan: ProtectSpan): string {
     if (!COMPOUND_NUMBER_HINT[source].test(sentence)) {
         return sentence;
     }
     return replaceInContext(sentence, COMPOUND_NUMBERS[source], ({ groups: [cardinal = '', ordinalSuffix], before }) => {
+        const year = parseYear(cardinal, before, source);
+        if (year !== undefined) {
+            return String(year);
+        }
         const value = parseCardinal(cardinal, source);
         const isRange = / and /.test(cardinal) && /between $/i.test(before);
         if (value === undefined || value > MAX_SPELLED_VALUE || isRange || LARGE_SCALE.test(before.slice(-9))) {

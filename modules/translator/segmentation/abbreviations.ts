@@ -13,7 +13,7 @@ const TITLES = 'mr mrs ms mx dr prof dhr mevr mw mej drs ir ing ds mgr jhr st si
 const ABBREVIATIONS: Record<Language, Record<AbbreviationKind, ReadonlySet<string>>> = {
     en: {
         prefix: createWordSet(`
-            ${TITLES} messrs rev hon gov sen rep gen col lt sgt capt cpl maj adm det insp supt pres fr mt e.g i.e cf vs viz approx attn
+            ${TITLES} messrs rev hon gov sen sens rep reps gen col lt sgt capt cpl maj adm det insp supt pres fr mt e.g i.e cf vs viz approx attn
             incl excl esp`),
         numberPrefix: createWordSet('no nos art fig sec vol ch pp para ref tel ext est apt rm ca mar sat sun wed'),
         ambiguous: createWordSet(`
@@ -32,7 +32,7 @@ const ABBREVIATIONS: Record<Language, Record<AbbreviationKind, ReadonlySet<strin
 };
 
 /** An initial ("J", "Th", "IJ") or letters with periods between them ("a.u.b", "U.S", "Ph.D"). */
-const INITIALS = /^(?:\p{L}|Th|Chr|Ph|IJ|(?:\p{L}{1,2}\.-?)+\p{L}{1,3})$/u;
+const INITIALS = /^(?:\p{L}|Th|Chr|Ph|IJ|(?:\p{L}+-)?(?:\p{L}{1,2}\.-?)+\p{L}{1,3})$/u;
 
 /** Classifies `word`, given without its final period. Returns undefined for an ordinary word. */
 export function getAbbreviationKind(word: string, language: Language): AbbreviationKind | undefined {

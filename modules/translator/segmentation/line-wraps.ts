@@ -16,6 +16,8 @@ const FULL_LINE_RATIO = 0.8;
 const HYPHENATED_END = /[\p{L}\d][-\u00AD\u2010\u2011]$/u;
 const TERMINATED_END = /[.!?…]["'”’)]*$/;
 const SENTENCE_END = /[\p{L}\d)%]{2}["'”’]?[.!?…]["'”’)]*(?:\s+\p{Lu}|$)/u;
+/** Continuation words that can also end a sentence: "hoe gaat het", "where are you from". */
+const AMBIGUOUS_LAST_WORD = /^(?:het|dat|die|deze|een|van|door|bij|worden|this|to|for|from|with|at|of|by)$/;
 const PRICE = /^[€$£]?\d+[.,](?:\d\d?|-+)$|^[€$£]\d+$/;
 const CONTACT_LINE = /^(?:\S+@\S+[^.\s]|(?:https?:|www\.)\S+[^.\s])$|^[\p{L}.-]{1,20}(?: [\p{L}.]{1,20})?:\s|^tel\b/u;
 const SALUTATION =
@@ -27,6 +29,8 @@ interface ParagraphLayout {
     startsInLowerCase: boolean;
     /** Whether some line of several words continues in lower case on the next line. */
     hasBrokenSentence: boolean;
+    /** Whether there are three or more lines and none starts in lower case, which is unlikely for wrapped prose. */
+    isCapitalizedList: boolean;
     language: Language;
 }
 
@@ -39,6 +43,7 @@ function measureParagraph(lines: Line[], language: Language): ParagraphLayout {
             const isContinued = !next.marker && getInitialCase(next.content) === 'lower' && !CONTACT_LINE.test(next.content);
             return isContinued && content.includes(' ') && !/[.!?:]$/.test(content) && !SALUTATION.test(content);
         }),
+        isCapitalizedList: lines.length > 2 && lines.every(line => getInitialCase(line.content) !== 'lower'),
         language,
     };
 }
@@ -74,7 +79,8 @@ function isWrap(line: Line, next: Line, reachesSentenceEnd: boolean, layout: Par
     if (startsWithSentenceOpener(next.content, language) && !(isFull && isContinuationWord(lastWord, language))) {
         return false;
     }
-    if (isContinuationWord(lastWord, language) && line.content !== lastWord) {
+    const mayEndChatLine = layout.startsInLowerCase && AMBIGUOUS_LAST_WORD.test(lastWord);
+    if ((isContinuationWord(lastWord, language) && line.content !== lastWord && !mayEndChatLine) || /^te [a-z]+en\b/.test(next.content)) {
         return true;
     }
     if (lastWord.endsWith(':') || PRICE.test(lastWord) || CONTACT_LINE.test(next.content)) {
@@ -82,7 +88,7 @@ function isWrap(line: Line, next: Line, reachesSentenceEnd: boolean, layout: Par
     }
     if (!continuesInLowerCase) {
         const isCapitalsProse = isAllCapitals(line.content) && isAllCapitals(next.content);
-        return reachesSentenceEnd && (isFullProse || (isFull && (layout.hasBrokenSentence || isCapitalsProse)));
+        return reachesSentenceEnd && isFull && (layout.hasBrokenSentence || isCapitalsProse || (isFullProse && !layout.isCapitalizedList));
     }
     if (layout.startsInLowerCase) {
         // Chat messages and shopping lists have no capitals at all.

@@ -12,6 +12,11 @@ export function getWordBefore(text: string, index: number): string {
     return text.slice(start, index);
 }
 
+/** Returns enough of the text up to `index` to classify its last words. */
+export function getTextBefore(text: string, index: number): string {
+    return text.slice(Math.max(0, index - MAX_WORD_LENGTH), index);
+}
+
 /** Returns enough of the text from `index` to classify its first word. */
 export function getTextAfter(text: string, index: number): string {
     return text.slice(index, index + MAX_WORD_LENGTH);

@@ -5,7 +5,7 @@ import { splitAtClauses } from '~/modules/translator/segmentation/split-at-claus
 import { findLostNumericTokens, protectNumericTokens } from '~/modules/translator/spans/numeric-spans';
 import type { SpanTable } from '~/modules/translator/spans/span-table';
 import { isDegenerateOutput } from './degenerate-output';
-import { matchFinalPunctuation } from './edge-punctuation';
+import { matchFinalPunctuation } from './final-punctuation';
 
 export interface MaskedTranslationContext {
     source: Language;

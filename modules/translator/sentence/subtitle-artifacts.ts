@@ -13,13 +13,12 @@ export function removeSubtitleArtifacts(sourceText: string, output: string): str
         return undashedOutput;
     }
     const sourceWords = normalizePhrase(sourceText).split(/,? /);
-    if (new Set(sourceWords).size < sourceWords.length) {
-        return undashedOutput;
-    }
     // A source with a comma may rightly become two sentences.
     const sentences = undashedOutput.split(SENTENCE_BREAK).slice(0, sourceWords.length <= 2 ? sourceText.split(',').length : undefined);
     const distinctSentences = sentences.filter(
         (sentence, index) => !sentences.slice(0, index).some(earlier => normalizePhrase(earlier).includes(normalizePhrase(sentence))),
     );
-    return distinctSentences.join(' ').replace(/^(.{2,}?)(?:,? \1)+(?=[.!?]*$)/i, '$1');
+    const answer = distinctSentences.join(' ');
+    const repeatsWords = new Set(sourceWords).size < sourceWords.length;
+    return repeatsWords ? answer : answer.replace(/^(.{2,}?)(?:,? \1)+(?=[.!?,]*$)/i, '$1');
 }

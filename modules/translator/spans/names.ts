@@ -10,7 +10,7 @@ const LETTER = '[a-zA-ZÀ-ž]';
 const NAME_WORD = `(?:O'|IJ|${CAPITAL})${LETTER}*[a-zß-ž](?!${LETTER}|\\d)`;
 const PARTICLES = "(?:(?:[Vv]an|[Dd]e[nr]?|[Tt]e[nr]|(?<=[Vv]an )het|'t|von|el|al) ){0,2}";
 const SURNAME = `${PARTICLES}${NAME_WORD}(?:-${PARTICLES}${NAME_WORD})?`;
-const INITIALS = '(?:(?:[A-Z]|Th|Chr|IJ)\\. ?)';
+const INITIALS = '(?:(?:[A-Z]|Th|Chr|IJ)\\. ?){1,5}';
 
 const TITLES: Record<Language, string> = {
     en: joinAlternatives('[Mm]rs?\\.? [Mm]s\\.? Mx\\.? Mister Miss(?!.You) [Dd]r\\.? Prof\\.? Professor Doctor'),
@@ -26,7 +26,7 @@ const STREETS: Record<Language, string> = {
 function compileNamePatterns(language: Language): { titledName: RegExp; street: RegExp } {
     const title = TITLES[language];
     return {
-        titledName: new RegExp(`\\b((?:${title} )+)(?!${title}[ ,])(${INITIALS}*${SURNAME}(?: (?!van |de )${SURNAME})?)`, 'g'),
+        titledName: new RegExp(`\\b((?:${title} ){1,4})(?!${title}[ ,])((?:${INITIALS})?${SURNAME}(?: (?!van |de )${SURNAME})?)`, 'g'),
         street: new RegExp(STREETS[language], 'g'),
     };
 }
@@ -34,11 +34,15 @@ function compileNamePatterns(language: Language): { titledName: RegExp; street: 
 const NAME_PATTERNS = { en: compileNamePatterns('en'), nl: compileNamePatterns('nl') };
 const TITLED_NAME_IN_CAPITALS =
     /\b((?:MRS?|MS|DR|DHR|MEVR|MW|MENEER|MEVROUW|E HEER)\.? )(?!OF |EN )((?:[A-Z]\. ?)*(?:(?:VAN|DE[NR]?) ){0,2}[A-ZÀ-Þ'-]{2,})(?!\d)/g;
+const TITLED_NAME_IN_LOWER_CASE = /\b((?:mrs?|dhr|mevr)\.? )(?!(?:and|or|en|of) )((?:(?:van|de[nr]?) ){0,2}[a-zß-ÿ]{2,})(?![\w.])/g;
 const NAME_WITH_INITIALS = new RegExp(
-    `(?<![\\w.])(?!U\\.[SKN]\\.|V\\.S\\.|[BN]\\.V\\.|P\\.[SO]\\.|N\\.B\\.|[AP]\\.M\\.)${INITIALS}+${SURNAME}`,
+    `(?<![\\w.])(?!U\\.[SKN]\\.|V\\.S\\.|[BN]\\.V\\.|P\\.[SO]\\.|N\\.B\\.|[AP]\\.M\\.)${INITIALS}${SURNAME}`,
     'g',
 );
-const FULL_NAME = new RegExp(`\\b(${[...GIVEN_NAMES, ...AMBIGUOUS_GIVEN_NAMES].join('|')})(?!${LETTER}|[.-]? ?\\d|-)( ${SURNAME})?`, 'g');
+const FULL_NAME = new RegExp(
+    `\\b(${[...GIVEN_NAMES, ...AMBIGUOUS_GIVEN_NAMES].join('|')})(?!${LETTER}|[.-]? ?\\d|-)( (?!de Grote)${SURNAME})?`,
+    'g',
+);
 const NAME_POSITION =
     /(?:^|\s)(?!(?:the|an?|your|my|this|de|het|een|uw|je|mijn|deze) $)(?:[a-z]+,?|Hi|Hey|Hello|Dear|Thanks,?|Hoi|Hallo|Beste|Lieve|Dag) $/;
 
@@ -53,6 +57,7 @@ export function protectNames(sentence: string, language: Language, protectSpan: 
     const { titledName, street } = NAME_PATTERNS[language];
     return sentence
         .replace(titledName, protectTitledName)
+        .replace(TITLED_NAME_IN_LOWER_CASE, protectTitledName)
         .replace(street, (name: string, index: number, text: string) => {
             // At the start of a sentence, "Snelweg" is a common noun unless a house number follows.
             const isProperName = index > 0 || /^ \d/.test(text.slice(name.length));
@@ -64,7 +69,7 @@ export function protectNames(sentence: string, language: Language, protectSpan: 
         .replace(NAME_WITH_INITIALS, protectName);
 }
 
-const NAME_LINE = new RegExp(`^(?:${INITIALS}+|${NAME_WORD} (?:(?:en|and|&) )?){0,3}${SURNAME}$`);
+const NAME_LINE = new RegExp(`^(?:${NAME_WORD} (?:(?:en|and|&) )?){0,3}(?:${INITIALS})?${SURNAME}$`);
 const STREET_LINE = new RegExp(`^(?:\\d+[a-zA-Z]? )?(?:${PARTICLES}${NAME_WORD}\\.? ?){1,4}(?:\\d+ ?[\\w-]{0,5})?,?$`);
 const POSTCODE_LINE = /^\d{4} ?[A-Z]{2},? +['A-Z]|^\d{4} [A-Z][a-z]+$|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}$|\b[A-Z]{2} \d{5}$/;
 const CLOSING_LINE = /\b(?:groet(?:en|jes)?|hoogachtend|liefs|mvg|regards|sincerely|faithfully|wishes),?$|^(?:cheers|thanks|best|love),$/i;

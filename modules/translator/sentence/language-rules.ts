@@ -1,0 +1,37 @@
+import type { Language } from '~/modules/language';
+import { rewriteDutchUnits } from '~/modules/translator/numbers/dutch-units';
+import type { SpanTable } from '~/modules/translator/spans/span-table';
+
+/** The corrections of one source language. Both functions work on masked text. */
+interface LanguageRules {
+    rewriteSource(maskedText: string): string;
+    correctOutput(maskedText: string, maskedOutput: string, spans: SpanTable): string;
+}
+
+const DUTCH_DAY_PART = /ochtend|morgens|vanmorgen|middag|avond|nacht|\b[ap]\.?m\b/i;
+const MERIDIEM = /(?<=\d) ?(?:[ap]\.m\.?|[ap]m\b)/gi;
+
+/** Removes an "a.m." or "p.m." that the source gives no reason for: the model closes shops "at 6 a.m.". */
+function removeGuessedMeridiems(dutchText: string, output: string): string {
+    return DUTCH_DAY_PART.test(dutchText) || /\b(?:1[3-9]|2\d) ?u/.test(dutchText) ? output : output.replace(MERIDIEM, '');
+}
+
+/** The model often leaves "Mr" and "Mrs" in a Dutch sentence. */
+function translateEnglishTitles(output: string): string {
+    return output
+        .replace(/\bMrs\b\.?(?= )/g, 'mevrouw')
+        .replace(/(?<=Geachte |[Dd]e )Mr\b\.?(?= )/g, 'heer')
+        .replace(/\bMr\b\.?(?= )/g, 'meneer');
+}
+
+export const LANGUAGE_RULES: Record<Language, LanguageRules> = {
+    en: {
+        // Dutch has one title for women, and the model drops "Ms".
+        rewriteSource: maskedText => maskedText.replace(/\b(?:Ms\.?|Miss)(?= [A-Z]+\d)/g, 'Mrs.'),
+        correctOutput: (_, maskedOutput) => translateEnglishTitles(maskedOutput),
+    },
+    nl: {
+        rewriteSource: rewriteDutchUnits,
+        correctOutput: (maskedText, maskedOutput, spans) => spans.correctEnglishArticles(removeGuessedMeridiems(maskedText, maskedOutput)),
+    },
+};
