@@ -130,12 +130,12 @@ function matchPattern(candidate: IndexedPattern, tokens: Token[], anchorTokenInd
 export function findMatches(tokens: Token[], index: PatternIndex): Match[] {
     const matches: Match[] = [];
     tokens.forEach((token, tokenIndex) => {
-        for (const candidate of index.findPatterns(token.key)) {
+        index.get(token.key)?.forEach(candidate => {
             const match = matchPattern(candidate, tokens, tokenIndex);
             if (match) {
                 matches.push(match);
             }
-        }
+        });
     });
     return matches;
 }

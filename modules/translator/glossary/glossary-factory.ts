@@ -5,8 +5,8 @@ import { compileCues, type Cues } from './cues';
 import { findMatches } from './find-matches';
 import type { GlossaryData } from './glossary-data';
 import { buildPatternIndex } from './pattern-index';
-import { getReplacements, type Replacement, type TokenizedSentence } from './replacements';
-import { tokenizeText } from './tokenize';
+import { getReplacements, type Replacement } from './replacements';
+import { type TokenizedSentence, tokenizeText } from './tokenize';
 
 const PHRASE_OPENER = /[.:!?•–—-] $/;
 
@@ -108,7 +108,7 @@ export function createGlossaryFactory(data: GlossaryData, language: Language): (
             const sentence = { text, tokens: tokenizeText(text) };
             const candidates = findMatches(sentence.tokens, index).flatMap((match): Candidate[] => {
                 const replacements = getReplacements(match, sentence, data.grammar);
-                const supportDistance = replacements.length > 0 ? getSupportDistance(match, sentence.tokens) : undefined;
+                const supportDistance = replacements.length > 0 ? getSupportDistance(match, sentence) : undefined;
                 const wordCount = match.pattern.words.length + Number(match.detachedVerbIndex !== undefined);
                 return supportDistance === undefined ? [] : [{ replacements, wordCount, supportDistance }];
             });

@@ -34,6 +34,9 @@ export function getPluralForms(noun: string, language: Language): string[] {
     if (noun.endsWith('heid')) {
         return [noun.replace(/heid$/, 'heden')];
     }
+    if (noun.endsWith('ei')) {
+        return [`${noun}eren`];
+    }
     return [`${noun}s`, ...(noun.endsWith('e') ? [`${noun}n`] : getDutchStems(noun).map(stem => `${stem}en`))];
 }
 

@@ -9,12 +9,8 @@ export interface IndexedPattern {
     anchorIndex: number;
 }
 
-export interface PatternIndex {
-    /** The patterns to try at a token with `key`. */
-    findPatterns(key: string): readonly IndexedPattern[];
-}
-
-const NO_PATTERNS: readonly IndexedPattern[] = [];
+/** The patterns to try at a token, by the token's key. */
+export type PatternIndex = Map<string, IndexedPattern[]>;
 
 /** Longer words are rarer, so a pattern is tried least often when it is stored under its longest word. */
 function findAnchorIndex(words: PatternWord[]): number {
@@ -23,7 +19,7 @@ function findAnchorIndex(words: PatternWord[]): number {
 }
 
 export function buildPatternIndex(data: GlossaryData, language: Language): PatternIndex {
-    const index = new Map<string, IndexedPattern[]>();
+    const index: PatternIndex = new Map();
     for (const entry of Object.values(data.entriesByDomain).flat()) {
         for (const pattern of [entry.source].flat().flatMap(source => compilePatterns(source, language, data.grammar))) {
             const indexedPattern = { entry, pattern, anchorIndex: findAnchorIndex(pattern.words) };
@@ -32,5 +28,5 @@ export function buildPatternIndex(data: GlossaryData, language: Language): Patte
             }
         }
     }
-    return { findPatterns: key => index.get(key) ?? NO_PATTERNS };
+    return index;
 }

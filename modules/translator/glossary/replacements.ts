@@ -1,15 +1,10 @@
 import type { Match } from './find-matches';
 import type { Grammar } from './glossary-data';
 import { renderTemplate } from './template';
-import { endsClause, startsClause, type Token } from './tokenize';
+import { endsClause, startsClause, type Token, type TokenizedSentence } from './tokenize';
 
 /** Characters between the words of a match that a replacement would lose. */
 const SIGNIFICANT_SYMBOL = /[\p{Sc}\p{So}()[\]"“”]/u;
-
-export interface TokenizedSentence {
-    text: string;
-    tokens: Token[];
-}
 
 /** New text for the characters from `start` to `end` of a sentence. */
 export interface Replacement {
