@@ -4,9 +4,9 @@ import { AppState } from 'react-native';
 import { describeJobStatus } from '~/components/photo/describe-job-status';
 import { subscribeToHistoryRemovals } from '~/db/repositories/history.repository';
 import { imageJobsCollection } from '~/db/repositories/image-jobs.repository';
+import { useIsOnline } from '~/hooks/use-connectivity';
 import { useImageJobs } from '~/hooks/use-image-jobs';
 import { i18n } from '~/i18n/i18n';
-import { subscribeToConnectivity } from '~/modules/connectivity';
 import type { ImageJob } from '~/modules/image-jobs/image-job';
 import { isUnfinished } from '~/modules/image-jobs/job-queue';
 import { showToast, toastStore } from '~/modules/toast';
@@ -27,9 +27,11 @@ function showResultToast(job: ImageJob): void {
 /** Runs the image jobs on every screen, reports those that finish out of sight, and deletes photos whose history item is gone. */
 export function ImageJobRunner(): ReactNode {
     const imageJobs = useImageJobs();
+    const isOnline = useIsOnline();
     const pathname = usePathname();
 
-    useEffect(() => subscribeToConnectivity(imageJobs.runJobs), [imageJobs]);
+    // Only a change starts a run: NetInfo also notifies its listeners each time that a run checks the connection.
+    useEffect(() => void imageJobs.runJobs(), [imageJobs, isOnline]);
 
     useEffect(() => {
         // iOS reports no network change to an app in the background.
