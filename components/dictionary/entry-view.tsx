@@ -42,13 +42,15 @@ export function EntryView({ entry, onSwitchLanguage }: EntryViewProps): ReactNod
                 {entry.isMachineTranslated && (
                     <Card variant="accent" className="gap-2">
                         <Text>{t('machineTranslated')}</Text>
-                        <Button
-                            label={t(`tryLanguage.${getOtherLanguage(lang)}`)}
-                            variant="card"
-                            size="md"
-                            className="max-w-full self-start"
-                            onPress={onSwitchLanguage}
-                        />
+                        {parts.length === 0 && (
+                            <Button
+                                label={t(`tryLanguage.${getOtherLanguage(lang)}`)}
+                                variant="card"
+                                size="md"
+                                className="max-w-full self-start"
+                                onPress={onSwitchLanguage}
+                            />
+                        )}
                     </Card>
                 )}
                 {parts.length + otherReadings.length > 0 && (

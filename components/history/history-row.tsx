@@ -6,7 +6,6 @@ import { SwipeableRow } from '~/components/ui/swipeable-row';
 import { Text } from '~/components/ui/text';
 import type { Translation, TranslationMode } from '~/db/schemas/translation';
 import { formatTime } from '~/i18n/format-date';
-import { getDirection } from '~/modules/language';
 import { deleteTranslationWithUndo, reopenTranslation } from './history-actions';
 
 const MODE_ICONS: Record<TranslationMode, IconName> = {
@@ -28,11 +27,14 @@ interface HistoryRowProps {
 export const HistoryRow = memo(function HistoryRow({ translation, dayHeading, sourceExcerpt, resultExcerpt }: HistoryRowProps): ReactNode {
     const { t } = useTranslation(['history', 'common']);
     const { sourceLang, targetLang, mode, engine, isApproximate, createdAt } = translation;
-    const details = [formatTime(createdAt), engine === 'offline' && t('common:offline'), isApproximate && t('approximate')].filter(Boolean);
-    const shortDirection = `${sourceLang} → ${targetLang}`.toUpperCase();
-    const label = [sourceExcerpt, resultExcerpt, t(`mode.${mode}`), t(`common:direction.${getDirection(sourceLang)}`), ...details].join(
-        ', ',
-    );
+    const details = [
+        t(`mode.${mode}`),
+        `${sourceLang} → ${targetLang}`.toUpperCase(),
+        formatTime(createdAt),
+        engine === 'offline' && t('common:offline'),
+        isApproximate && t('approximate'),
+    ].filter(Boolean);
+    const label = [sourceExcerpt, resultExcerpt, ...details].join(', ');
 
     return (
         <>
@@ -54,7 +56,7 @@ export const HistoryRow = memo(function HistoryRow({ translation, dayHeading, so
                 <View className="mt-1 flex-row items-center gap-1.5">
                     <Icon name={MODE_ICONS[mode]} size={15} color="muted" />
                     <Text size="sm" tone="muted" className="shrink">
-                        {[t(`mode.${mode}`), shortDirection, ...details].join(' · ')}
+                        {details.join(' · ')}
                     </Text>
                 </View>
             </SwipeableRow>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { splitExample } from '~/components/dictionary/split-example';
 
@@ -12,6 +12,8 @@ test.each([
     ['Tom *gives* *up*.', { headword: 'give up', lang: 'en' }],
     ['Hij *loopt* snel.', { headword: 'lopen', lang: 'nl' }],
     ['Ik *schrijf* een brief.', { headword: 'schrijven', lang: 'nl' }],
+    ['Hoe *kan* dat?', { headword: 'kunnen', lang: 'nl' }],
+    ['Dit is *zijn* fiets.', { headword: 'zijn', lang: 'nl' }],
     ['Een *grote* hond.', { headword: 'groot', lang: 'nl' }],
     ['Het *café* is dicht.', { headword: 'café', lang: 'nl' }],
 ])('marks the headword in "%s"', (expected, entry) => {
