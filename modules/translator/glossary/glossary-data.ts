@@ -25,6 +25,8 @@ export type PronounCase = (typeof PRONOUN_CASES)[number];
 
 /** Forms are separated by spaces, and alternative spellings of one form by `|`. */
 export interface Grammar {
+    /** The target-language word for a courtesy word such as "a.u.b.". */
+    courtesyTranslation: string;
     /** The forms after the infinitive, in the same order for every verb. */
     verbs: Record<string, string>;
     /** One form for each grammatical person, in the same order for every case. */

@@ -33,6 +33,36 @@ function getCharacterRange(match: Match, { text, tokens }: TokenizedSentence): {
     return { start: tokens[match.firstIndex].start, end: includesPeriod ? end + 1 : end };
 }
 
+/** The translation of a whole clause. A courtesy word before or after the match moves to the end. */
+function getClauseReplacement(match: Match, template: string, sentence: TokenizedSentence, grammar: Grammar): Replacement {
+    const { tokens } = sentence;
+    const getClauseNeighbor = (index: number, step: number): Token | undefined =>
+        tokens[index + step]?.clauseIndex === tokens[index].clauseIndex ? tokens[index + step] : undefined;
+    const [before, after] = [getClauseNeighbor(match.firstIndex, -1), getClauseNeighbor(match.lastIndex, 1)];
+    const { start, end } = getCharacterRange(match, sentence);
+    const text = renderTemplate(template, match.captures, grammar) + (before || after ? `, ${grammar.courtesyTranslation}` : '');
+    return { start: before?.start ?? start, end: after?.end ?? end, text, isTranslation: true };
+}
+
+function getTermReplacements(match: Match, sentence: TokenizedSentence, grammar: Grammar): Replacement[] {
+    if (isPartOfCompound(match, sentence)) {
+        return [];
+    }
+    const { term, description } = match.entry;
+    const range = getCharacterRange(match, sentence);
+    const name = sentence.text.slice(range.start, range.end);
+    if (description !== undefined) {
+        return [{ ...range, text: `${name} (${renderTemplate(description, match.captures, grammar)})`, isTranslation: true }];
+    }
+    // In "burgerservicenummer (BSN)" the acronym follows its own expansion.
+    const isExplainedAcronym =
+        sentence.text.startsWith(`(${name})`, range.start - 1) && term?.toLowerCase().includes(`(${name.toLowerCase()})`);
+    if (term === undefined || isExplainedAcronym) {
+        return [];
+    }
+    return [{ ...range, text: renderTemplate(term, match.captures, grammar), isTranslation: true }];
+}
+
 function getRewriteReplacements(match: Match, rewrite: string, sentence: TokenizedSentence, grammar: Grammar): Replacement[] {
     const range = getCharacterRange(match, sentence);
     const render = (template: string): string => renderTemplate(template, match.captures, grammar);
@@ -52,36 +82,22 @@ function getRewriteReplacements(match: Match, rewrite: string, sentence: Tokeniz
 
 /** The replacements that the entry of `match` prescribes at the match's position. There are none when the position is out of its scope. */
 export function getReplacements(match: Match, sentence: TokenizedSentence, grammar: Grammar): Replacement[] {
-    const { segment, clause, term, description, rewrite } = match.entry;
+    const { segment, clause, rewrite } = match.entry;
     const range = getCharacterRange(match, sentence);
-    const translate = (template: string): Replacement[] => [
-        { ...range, text: renderTemplate(template, match.captures, grammar), isTranslation: true },
-    ];
     const lacksQuestionMark = match.pattern.requiresQuestion && !sentence.text.includes('?', range.end);
     if (lacksQuestionMark || SIGNIFICANT_SYMBOL.test(sentence.text.slice(range.start, range.end))) {
         return [];
     }
     if (segment !== undefined && coversSegment(match, sentence.tokens)) {
-        return translate(segment);
+        return [getClauseReplacement(match, segment, sentence, grammar)];
     }
     if (clause !== undefined && startsClause(sentence.tokens, match.firstIndex) && endsClause(sentence.tokens, match.lastIndex)) {
-        return translate(clause);
+        return [getClauseReplacement(match, clause, sentence, grammar)];
     }
     if (match.crossesClauses) {
         return [];
     }
-    if (rewrite !== undefined) {
-        return getRewriteReplacements(match, rewrite, sentence, grammar);
-    }
-    if (isPartOfCompound(match, sentence)) {
-        return [];
-    }
-    const name = sentence.text.slice(range.start, range.end);
-    if (description !== undefined) {
-        return [{ ...range, text: `${name} (${renderTemplate(description, match.captures, grammar)})`, isTranslation: true }];
-    }
-    // In "burgerservicenummer (BSN)" the acronym follows its own expansion.
-    const isExplainedAcronym =
-        sentence.text.startsWith(`(${name})`, range.start - 1) && term?.toLowerCase().includes(`(${name.toLowerCase()})`);
-    return term === undefined || isExplainedAcronym ? [] : translate(term);
+    return rewrite === undefined
+        ? getTermReplacements(match, sentence, grammar)
+        : getRewriteReplacements(match, rewrite, sentence, grammar);
 }

@@ -40,7 +40,7 @@ function assignRole(role: Role, keys: string): [string, Role][] {
 const ROLES = new Map([
     ...assignRole('adverb', 'al altijd dan dus echt eens eindelijk even gewoon helemaal maar nog nou nu ook toch weer wel'),
     ...assignRole('adverb', 'absolutely completely finally just quite really totally'),
-    ...assignRole('courtesy', 'a.u.b aub s.v.p svp alstublieft alsjeblieft graag hoor please'),
+    ...assignRole('courtesy', 'a.u.b aub s.v.p svp alstublieft alsjeblieft graag please'),
     ...assignRole('conjunction', 'en of want omdat doordat nadat voordat totdat zodat terwijl hoewel tenzij zodra'),
 ]);
 

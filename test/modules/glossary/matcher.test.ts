@@ -26,7 +26,6 @@ describe('kinds of entry', () => {
 
     test.each([
         ['Duwen', '{Push}'],
-        ['Duwen a.u.b.', '{Push} a.u.b.'],
         ['Duwen, trekken en tillen', 'Duwen, trekken en tillen'],
         ['We duwen de auto.', 'We duwen de auto.'],
     ])('a segment entry needs the whole segment: %s', (sentence, expected) => {
@@ -39,6 +38,10 @@ describe('kinds of entry', () => {
         ['Ik kreeg geen dank.', 'Ik kreeg geen dank.'],
     ])('a clause entry needs a whole clause: %s', (sentence, expected) => {
         expect(rewriteSample([{ source: 'geen dank', clause: "you're welcome" }], sentence)).toBe(expected);
+    });
+
+    test.each(['Duwen aub', 'Graag duwen'])('a courtesy word moves to the end of a fixed clause: %s', sentence => {
+        expect(translateSample([{ source: 'duwen', segment: 'push' }], sentence)).toBe('Push, please');
     });
 
     test('the longest of overlapping matches wins', () => {
