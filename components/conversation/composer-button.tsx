@@ -14,7 +14,7 @@ export function ComposerButton({ lang, draft, onPress }: ComposerButtonProps): R
     return (
         <Button
             label={draft ? t('composer.resume') : t('composer.open')}
-            icon="keypad-outline"
+            icon="create-outline"
             size="xl"
             accessibilityLanguage={lang}
             className="flex-1"

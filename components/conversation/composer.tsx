@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '~/components/ui/icon-button';
-import { Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 import { TextInput } from '~/components/ui/text-input';
 import { MAX_TEXT_LENGTH } from '~/modules/api/schemas/translate';
 import type { Language } from '~/modules/language';
@@ -17,7 +17,14 @@ export function ComposerHeader({ lang, isCorrection, onClose }: ComposerHeaderPr
     const { t } = useTranslation('conversation', { lng: lang });
     return (
         <View className="flex-row items-center gap-2 pl-gutter pr-2.5 pt-2.5">
-            <Text role="heading" size="lg" weight="semibold" accessibilityLanguage={lang} numberOfLines={1} className="flex-1">
+            <Text
+                role="heading"
+                size="lg"
+                weight="semibold"
+                accessibilityLanguage={lang}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                className="flex-1">
                 {isCorrection ? t('composer.correctionTitle') : t('composer.title')}
             </Text>
             <IconButton icon="chevron-down" label={t('composer.close')} onPress={onClose} />

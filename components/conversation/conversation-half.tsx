@@ -10,9 +10,9 @@ import { ComposerButton } from './composer-button';
 import { HalfEmptyState } from './half-empty-state';
 import { HoldToTalkButton } from './hold-to-talk-button';
 import type { ComposerState } from './hooks/use-composer';
-import type { Turns } from './hooks/use-turns';
+import type { DisplayedTurn, Turns } from './hooks/use-turns';
 import { LanguageBadge } from './language-badge';
-import { LiveBubble } from './live-bubble';
+import { OtherLiveBubble, OwnLiveBubble } from './live-bubble';
 import { TurnList } from './turn-list';
 import { VoiceNotice } from './voice-notice';
 
@@ -38,10 +38,20 @@ export function ConversationHalf({
 }: ConversationHalfProps): ReactNode {
     const { t } = useTranslation('common', { lng: lang });
     const isRecording = useStore(voiceInput.store, state => state.status !== 'idle');
+    const isOtherRecording = useStore(otherVoiceInput.store, state => state.status !== 'idle');
     const isTyping = composer.target !== undefined;
     const correctedTurn = composer.target?.correctedTurn;
     // The other person has nothing to read in a turn that failed.
     const turns = conversation.turns.filter(turn => turn.lang === lang || turn.error === undefined);
+    const liveBubbles = [
+        ...(isOtherRecording ? [<OtherLiveBubble key="other" lang={lang} />] : []),
+        ...(isRecording ? [<OwnLiveBubble key="own" lang={lang} voiceInput={voiceInput} />] : []),
+    ];
+
+    function startTyping(turn?: DisplayedTurn): void {
+        voiceInput.dismissError();
+        composer.openComposer({ lang, correctedTurn: turn });
+    }
 
     function addTurn(text: string): void {
         conversation.addTurn(side, lang, text);
@@ -63,12 +73,12 @@ export function ConversationHalf({
             className="flex-1 overflow-hidden rounded-card bg-card"
             style={{ transform: [{ rotate: side === 'top' && !isTyping ? '180deg' : '0deg' }] }}>
             {isTyping && <ComposerHeader lang={lang} isCorrection={correctedTurn !== undefined} onClose={composer.closeComposer} />}
-            {turns.length > 0 || isRecording || isTyping ? (
+            {turns.length > 0 || liveBubbles.length > 0 || isTyping ? (
                 <TurnList
                     lang={lang}
                     turns={turns}
-                    liveBubble={isRecording ? <LiveBubble lang={lang} voiceInput={voiceInput} /> : undefined}
-                    onCorrect={turn => composer.openComposer({ lang, correctedTurn: turn })}
+                    liveBubbles={liveBubbles}
+                    onCorrect={startTyping}
                     onRetry={turn => conversation.reviseTurn(turn, turn.original)}
                 />
             ) : (
@@ -76,10 +86,10 @@ export function ConversationHalf({
             )}
             <VoiceNotice lang={lang} voiceInput={voiceInput} onKeepTranscript={addTurn} />
             <View className="flex-row items-end gap-2 px-3.5 pb-3.5 pt-2">
-                <LanguageBadge lang={lang} />
+                {!isTyping && <LanguageBadge lang={lang} />}
                 {isTyping && <Composer lang={lang} text={composer.text} onChangeText={composer.changeText} onSubmit={submitTypedText} />}
                 {!isTyping && inputMode === 'keyboard' && (
-                    <ComposerButton lang={lang} draft={composer.drafts[lang]} onPress={() => composer.openComposer({ lang })} />
+                    <ComposerButton lang={lang} draft={composer.drafts[lang]} onPress={() => startTyping()} />
                 )}
                 {!isTyping && inputMode === 'voice' && (
                     <HoldToTalkButton lang={lang} voiceInput={voiceInput} otherVoiceInput={otherVoiceInput} onTranscript={addTurn} />

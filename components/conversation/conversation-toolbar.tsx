@@ -23,7 +23,7 @@ export function ConversationToolbar({ prefersTyping, onChangePrefersTyping, onSw
             <IconButton icon="swap-vertical" label={t('toolbar.swapSides')} variant="plain" onPress={onSwapSides} />
             {isOnline && (
                 <IconButton
-                    icon={prefersTyping ? 'mic-outline' : 'keypad-outline'}
+                    icon={prefersTyping ? 'mic-outline' : 'text-outline'}
                     label={prefersTyping ? t('toolbar.useVoice') : t('toolbar.useKeyboard')}
                     variant="plain"
                     onPress={() => onChangePrefersTyping(!prefersTyping)}

@@ -10,11 +10,8 @@ import { Text } from '~/components/ui/text';
 import { useAnnouncement } from '~/hooks/use-announcement';
 import { describeTranslationError } from '~/i18n/describe-translation-error';
 import { getOtherLanguage, type Language } from '~/modules/language';
-import { getBubbleClasses } from './bubble-classes';
+import { useBubbleLayout } from './hooks/use-bubble-layout';
 import type { DisplayedTurn } from './hooks/use-turns';
-
-/** The text in the other language is cut to this, until the bubble is tapped, so that it cannot push the reader's text out of view. */
-const COLLAPSED_LINE_COUNT = 2;
 
 interface TurnBubbleProps {
     turn: DisplayedTurn;
@@ -31,6 +28,7 @@ interface TurnBubbleProps {
 export function TurnBubble({ turn, readerLanguage, hasActions, isExpanded, onPress, onCorrect, onRetry }: TurnBubbleProps): ReactNode {
     const { t } = useTranslation(['conversation', 'common'], { lng: readerLanguage });
     const isOwn = turn.lang === readerLanguage;
+    const { surfaceClasses, maxWidthClass, collapsedLineCount } = useBubbleLayout({ isOwn });
     const [readerText, otherText] = isOwn ? [turn.original, turn.translated] : [turn.translated, turn.original];
     const errorMessage = turn.error === undefined ? undefined : describeTranslationError(turn.error, readerLanguage);
     useAnnouncement(errorMessage);
@@ -42,13 +40,13 @@ export function TurnBubble({ turn, readerLanguage, hasActions, isExpanded, onPre
                 accessibilityHint={t('bubble.hint')}
                 onPress={onPress}
                 pressedScale={0.98}
-                containerClassName="max-w-[88%]"
-                className={getBubbleClasses(isOwn)}>
+                containerClassName={maxWidthClass}
+                className={surfaceClasses}>
                 {errorMessage === undefined && (
                     <Text
                         size="sm"
                         tone="muted"
-                        numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+                        numberOfLines={isExpanded ? undefined : collapsedLineCount}
                         accessibilityLanguage={getOtherLanguage(readerLanguage)}>
                         {isOwn && turn.isTranslating ? t('bubble.translating') : otherText}
                     </Text>
@@ -74,7 +72,7 @@ export function TurnBubble({ turn, readerLanguage, hasActions, isExpanded, onPre
             {(hasActions || errorMessage !== undefined) && !turn.isTranslating && (
                 <View className="flex-row">
                     {isOwn && (
-                        <IconButton icon="pencil-outline" label={t('bubble.correct')} variant="plain" color="muted" onPress={onCorrect} />
+                        <IconButton icon="create-outline" label={t('bubble.correct')} variant="plain" color="muted" onPress={onCorrect} />
                     )}
                     {errorMessage === undefined ? (
                         <SpeakButton

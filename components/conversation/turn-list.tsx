@@ -13,8 +13,8 @@ export const PAGE_SIZE = 20;
 interface TurnListProps {
     lang: Language;
     turns: DisplayedTurn[];
-    /** Shown after the turns while this half records. */
-    liveBubble?: ReactElement;
+    /** Shown after the turns while either half records. */
+    liveBubbles: ReactElement[];
     onCorrect: (turn: DisplayedTurn) => void;
     onRetry: (turn: DisplayedTurn) => void;
 }
@@ -27,13 +27,13 @@ interface BrowsingState {
 }
 
 /** The latest or the tapped bubble has the buttons for replay and correction. */
-export function TurnList({ lang, turns, liveBubble, onCorrect, onRetry }: TurnListProps): ReactNode {
+export function TurnList({ lang, turns, liveBubbles, onCorrect, onRetry }: TurnListProps): ReactNode {
     const { t } = useTranslation('conversation', { lng: lang });
-    const latestItemId = liveBubble ? 'live' : turns.at(-1)?.id;
+    const latestItemId = liveBubbles.length > 0 ? 'live' : turns.at(-1)?.id;
     const [lastBrowsing, setBrowsing] = useState<BrowsingState>();
     const browsing = lastBrowsing?.latestItemId === latestItemId ? lastBrowsing : undefined;
     const { selectedTurnId, visibleCount = PAGE_SIZE } = browsing ?? {};
-    const latestItemAnchor = liveBubble ? 'end' : 'start';
+    const latestItemAnchor = liveBubbles.length > 0 ? 'end' : 'start';
     const { scrollViewProps, measureLatestItem } = useScrollToLatest(browsing ? 'none' : latestItemAnchor);
 
     return (
@@ -65,7 +65,7 @@ export function TurnList({ lang, turns, liveBubble, onCorrect, onRetry }: TurnLi
                     />
                 </View>
             ))}
-            {liveBubble}
+            {liveBubbles}
         </ScrollView>
     );
 }

@@ -26,15 +26,18 @@ function ErrorNotice({ lang, voiceInput, onKeepTranscript, error }: VoiceNoticeP
     const message = error === 'noSpeech' ? t('noSpeech') : t(`speech:voiceError.${error}.message`);
 
     useAnnouncement(message);
-    useTimeout(voiceInput.cancelRecording, transcript ? undefined : NOTICE_DURATION_MS);
+    useTimeout(voiceInput.dismissError, transcript ? undefined : NOTICE_DURATION_MS);
 
     function keepTranscript(): void {
-        voiceInput.cancelRecording();
+        voiceInput.dismissError();
         onKeepTranscript(transcript);
     }
 
     return (
-        <ScrollView alwaysBounceVertical={false} className="mx-3.5 grow-0 rounded-2xl bg-fill" contentContainerClassName="px-3.5 py-2">
+        <ScrollView
+            alwaysBounceVertical={false}
+            className="mx-3.5 mt-2 grow-0 rounded-2xl border border-separator"
+            contentContainerClassName="px-3.5 py-2">
             <Text role="alert" size="sm" accessibilityLanguage={lang} className="text-center">
                 {message}
             </Text>
@@ -49,7 +52,7 @@ export function VoiceNotice(props: VoiceNoticeProps): ReactNode {
     const error = useStore(props.voiceInput.store, state => state.error);
     if (error === 'permissionDenied') {
         return (
-            <BottomSheet title={t('voiceInput')} onClose={props.voiceInput.cancelRecording}>
+            <BottomSheet title={t('voiceInput')} onClose={props.voiceInput.dismissError}>
                 <MicrophoneExplainer />
             </BottomSheet>
         );

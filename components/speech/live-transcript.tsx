@@ -1,7 +1,10 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { Text } from '~/components/ui/text';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE, Text } from '~/components/ui/text';
 import type { Language } from '~/modules/language';
+
+/** Five lines at a font scale of 1. */
+const HEIGHT = 150;
 
 interface LiveTranscriptProps {
     transcript: string;
@@ -11,13 +14,14 @@ interface LiveTranscriptProps {
 
 /** The transcript at a fixed height, so that the sheet does not move while the user speaks. It follows the end of a long one. */
 export function LiveTranscript({ transcript, lang, placeholder }: LiveTranscriptProps): ReactNode {
+    const { fontScale } = useWindowDimensions();
     const scrollView = useRef<ScrollView>(null);
     return (
         <ScrollView
             ref={scrollView}
             nestedScrollEnabled
             tabIndex={0}
-            className="h-[150px]"
+            style={{ height: HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }}
             onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}>
             <Text size="2xl" tone={transcript ? 'default' : 'muted'} accessibilityLanguage={transcript ? lang : undefined}>
                 {transcript || placeholder}

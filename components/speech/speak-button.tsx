@@ -28,7 +28,7 @@ export function SpeakButton({ text, lang, labelLanguage, color, ...look }: Speak
         return (
             <IconButton
                 {...look}
-                icon="stop"
+                icon="stop-circle"
                 label={t('stopSpeaking')}
                 color="primary-text"
                 isLoading={speech.isLoading}

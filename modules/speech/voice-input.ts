@@ -42,6 +42,7 @@ export interface VoiceInput {
     stopRecording(): void;
     /** Discards the recording and resets the state. */
     cancelRecording(): void;
+    dismissError(): void;
 }
 
 const IDLE_STATE: VoiceInputState = { status: 'idle', transcript: '', levels: [], recordedSeconds: 0, error: undefined };
@@ -161,5 +162,9 @@ export function createVoiceInput({ audio, service, speaker, checkIsOnline }: Voi
         return 'transcript' in outcome && !recording.cancellation.signal.aborted ? outcome.transcript : undefined;
     }
 
-    return { store, recordTranscript, stopRecording, cancelRecording };
+    function dismissError(): void {
+        store.setState({ error: undefined });
+    }
+
+    return { store, recordTranscript, stopRecording, cancelRecording, dismissError };
 }

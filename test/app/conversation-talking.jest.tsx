@@ -30,6 +30,12 @@ test('shows the transcript in the half that is talking', async () => {
     expect(withinHalf('nl').getByText('Waar is het')).toBeTruthy();
 });
 
+test('tells the other half that someone is talking', async () => {
+    const { startTalking } = await renderConversation();
+    await startTalking('nl', 'Waar is het');
+    expect(withinHalf('en').getByText('The other person is talking…')).toBeTruthy();
+});
+
 test('gives haptic feedback on press and on release', async () => {
     const { sayText } = await renderConversation();
     jest.mocked(impactAsync).mockClear();
