@@ -57,7 +57,7 @@ export function BlockRow({
                 )}
                 <View className="flex-1">
                     {translation !== null && (
-                        <Text size={isProminent ? 'xl' : 'lg'} weight={isProminent ? 'semibold' : 'regular'}>
+                        <Text size={isProminent && number === undefined ? '2xl' : 'lg'} weight={isProminent ? 'semibold' : 'regular'}>
                             {translation}
                         </Text>
                     )}

@@ -23,12 +23,12 @@ interface JobLayoutProps {
     children: ReactNode;
 }
 
-/** What a photo and a document share: deletion, the direction, and the floating bar of a finished translation. */
+/** What a photo and a document share: deletion, the direction, and the floating bar. */
 export function JobLayout({ job, header, mainAction, children }: JobLayoutProps): ReactNode {
     const { t } = useTranslation(['camera', 'common']);
     const imageJobs = useImageJobs();
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-    const translatedText = getTranslatedText(job);
+    const translatedText = job.status === 'done' ? getTranslatedText(job) : '';
 
     function swapDirection(): void {
         imageJobs.swapDirection(job.id).catch(ignoreWriteError);
@@ -49,10 +49,10 @@ export function JobLayout({ job, header, mainAction, children }: JobLayoutProps)
             }>
             {getBlocks(job.pages).length > 0 && <DirectionBar source={job.sourceLang} onToggle={swapDirection} onSwap={swapDirection} />}
             {children}
-            {job.status === 'done' && (
+            {job.status !== 'failed' && (
                 <View className="-mt-8 px-gutter pb-2.5">
                     <FloatingBar>
-                        <CopyButton text={translatedText} shape="round" />
+                        <CopyButton text={translatedText} disabled={!translatedText} shape="round" />
                         <SpeakButton text={translatedText} lang={getOtherLanguage(job.sourceLang)} shape="round" />
                         {mainAction}
                     </FloatingBar>

@@ -16,16 +16,20 @@ const MAX_NUMBERED_MARK_COUNT = 10;
 
 interface BlockMarkProps {
     box: Box;
+    tilt: number | undefined;
     number: number;
     hasNumber: boolean;
     isSelected: boolean;
 }
 
-function BlockMark({ box, number, hasNumber, isSelected }: BlockMarkProps): ReactNode {
+function BlockMark({ box, tilt = 0, number, hasNumber, isSelected }: BlockMarkProps): ReactNode {
     const padding = Math.min(MAX_MARK_PADDING, box.height / 4);
     const frame = { left: box.x - padding, top: box.y - padding, width: box.width + 2 * padding, height: box.height + 2 * padding };
     return (
-        <View testID={isSelected ? `selected-mark-${number}` : undefined} className="absolute justify-center" style={frame}>
+        <View
+            testID={isSelected ? `selected-mark-${number}` : undefined}
+            className="absolute justify-center"
+            style={{ ...frame, transform: [{ rotate: `${tilt}deg` }] }}>
             <View className={classNames('absolute inset-0 rounded-md bg-primary', isSelected ? 'opacity-30' : 'opacity-10')} />
             <View className={classNames('absolute inset-0 rounded-md border-primary', isSelected ? 'border-2' : 'border')} />
             {hasNumber && (
@@ -73,7 +77,16 @@ export function MarkedPhoto({ page, selectedIndex, onSelect }: MarkedPhotoProps)
                     {layout.marks.map((box, index) => {
                         const isSelected = index === selectedIndex;
                         const hasNumber = layout.marks.length > 1 && (isSelected || layout.marks.length <= MAX_NUMBERED_MARK_COUNT);
-                        return <BlockMark key={index} box={box} number={index + 1} hasNumber={hasNumber} isSelected={isSelected} />;
+                        return (
+                            <BlockMark
+                                key={index}
+                                box={box}
+                                tilt={page.blocks?.[index].tilt}
+                                number={index + 1}
+                                hasNumber={hasNumber}
+                                isSelected={isSelected}
+                            />
+                        );
                     })}
                 </View>
             )}

@@ -26,5 +26,14 @@ export function SharePdfButton({ job, includesOriginal }: { job: ImageJob; inclu
         setIsSharing(false);
     }
 
-    return <Button label={t('document.sharePdf')} size="xl" className="flex-1" isLoading={isSharing} onPress={sharePdf} />;
+    return (
+        <Button
+            label={t('document.sharePdf')}
+            size="xl"
+            className="flex-1"
+            isLoading={isSharing}
+            disabled={job.status !== 'done'}
+            onPress={sharePdf}
+        />
+    );
 }

@@ -44,16 +44,17 @@ function getOffset(viewportLength: number, photoLength: number, focusFraction: n
     return spareLength >= 0 ? spareLength / 2 : Math.min(0, Math.max(spareLength, viewportLength / 2 - focusFraction * photoLength));
 }
 
-/** Turns `page` upright and zooms in on its text. A page without blocks is shown whole. */
+/** Turns `page` upright and zooms in on its text. A page without blocks covers the viewport. */
 export function layOutPhoto(page: JobPage, viewport: PhotoSize): PhotoLayout {
     const size = rotateSize(page, page.rotation);
     const boxes = (page.blocks ?? []).map(block => rotateBox(block.box, page.rotation));
-    const [focus, margin] = boxes.length > 0 ? [mergeBoxes(boxes), TEXT_MARGIN] : [WHOLE_PHOTO, { x: 0, y: 0 }];
-    const scale = Math.min(
-        (viewport.width - 2 * margin.x) / (focus.width * size.width),
-        (viewport.height - 2 * margin.y) / (focus.height * size.height),
-        MAX_ZOOM * Math.max(viewport.width / size.width, viewport.height / size.height),
+    const focus = boxes.length > 0 ? mergeBoxes(boxes) : WHOLE_PHOTO;
+    const coverScale = Math.max(viewport.width / size.width, viewport.height / size.height);
+    const textScale = Math.min(
+        (viewport.width - 2 * TEXT_MARGIN.x) / (focus.width * size.width),
+        (viewport.height - 2 * TEXT_MARGIN.y) / (focus.height * size.height),
     );
+    const scale = boxes.length > 0 ? Math.min(textScale, MAX_ZOOM * coverScale) : coverScale;
     const [width, height] = [scale * size.width, scale * size.height];
     const x = getOffset(viewport.width, width, focus.x + focus.width / 2);
     const y = getOffset(viewport.height, height, focus.y + focus.height / 2);

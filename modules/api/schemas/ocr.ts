@@ -4,7 +4,8 @@ import { z } from 'zod';
 export const boxSchema = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
 export type Box = z.infer<typeof boxSchema>;
 
-export const textBlockSchema = z.object({ text: z.string(), box: boxSchema });
+/** `box` encloses the text when it is turned clockwise around its center by `tilt` degrees, from -45 to 45. */
+export const textBlockSchema = z.object({ text: z.string(), box: boxSchema, tilt: z.number().optional() });
 export type TextBlock = z.infer<typeof textBlockSchema>;
 
 /** The clockwise turn, in degrees, that makes the text of an image upright. */

@@ -1,0 +1,104 @@
+import { getHeight, getVerticalOverlap, mergeBounds, type Bounds, type TextFrame } from '../geometry';
+import { getColorDifference, type Glyph } from './find-glyphs';
+
+export interface FramedGlyph extends Bounds {
+    glyph: Glyph;
+}
+
+/** Glyphs that follow each other from left to right. */
+export interface GlyphChain {
+    letters: FramedGlyph[];
+    /** The punctuation marks after the last letter. */
+    trailingMarks: FramedGlyph[];
+    /** The bounds of the last few letters, which the next letter must line up with. */
+    band: Bounds;
+    /** Where the chain ends, with its punctuation. */
+    right: number;
+}
+
+const BAND_LETTER_COUNT = 4;
+/** These limits are multiples of the band's height. */
+const MAX_GAP = 1.3;
+const MAX_LETTER_GAP = 0.4;
+const MIN_LETTER_HEIGHT = 0.42;
+const MAX_LETTER_HEIGHT = 2.1;
+const MAX_INITIAL_HEIGHT = 1.5;
+const MAX_MARK_DISTANCE = 0.25;
+
+const MIN_OVERLAP_FRACTION = 0.6;
+/** Bold type stays below this ratio to regular type, and an arrow or another pictogram exceeds it. */
+const MAX_STROKE_RATIO = 2.4;
+export const MAX_COLOR_DIFFERENCE = 0.35;
+/** More marks than this in a row are a dot leader, which is not part of the text. */
+const MAX_TRAILING_MARK_COUNT = 4;
+
+function frameGlyph(glyph: Glyph, frame: TextFrame): FramedGlyph {
+    const { left, top, right, bottom } = frame.measureBounds(glyph.outline);
+    return { left, top, right, bottom, glyph };
+}
+
+function isInRow({ band }: GlyphChain, glyph: FramedGlyph): boolean {
+    const margin = MAX_MARK_DISTANCE * (band.bottom - band.top);
+    return glyph.bottom > band.top - margin && glyph.top < band.bottom + margin;
+}
+
+function isNextLetter({ band, letters }: GlyphChain, candidate: FramedGlyph): boolean {
+    const previous = letters[letters.length - 1];
+    const bandHeight = getHeight(band);
+    const height = getHeight(candidate);
+    const strokeRatio = candidate.glyph.strokeWidth / previous.glyph.strokeWidth;
+    // At the edge of a shadow the colors change within a word.
+    const isInWord = candidate.left - previous.right <= MAX_LETTER_GAP * Math.min(bandHeight, height);
+    return (
+        height >= MIN_LETTER_HEIGHT * bandHeight &&
+        height <= MAX_LETTER_HEIGHT * bandHeight &&
+        getVerticalOverlap(band, candidate) >= MIN_OVERLAP_FRACTION * Math.min(bandHeight, height) &&
+        Math.max(strokeRatio, 1 / strokeRatio) <= MAX_STROKE_RATIO &&
+        (isInWord ||
+            (height <= MAX_INITIAL_HEIGHT * bandHeight && getColorDifference(previous.glyph, candidate.glyph) <= MAX_COLOR_DIFFERENCE))
+    );
+}
+
+function isNextMark({ band }: GlyphChain, glyph: FramedGlyph): boolean {
+    return getHeight(glyph) < MIN_LETTER_HEIGHT * getHeight(band);
+}
+
+function appendLetter(chain: GlyphChain, letter: FramedGlyph): void {
+    chain.letters.push(letter);
+    chain.trailingMarks = [];
+    chain.band = mergeBounds(chain.letters.slice(-BAND_LETTER_COUNT));
+    chain.right = chain.band.right;
+}
+
+function appendMark(chain: GlyphChain, mark: FramedGlyph): void {
+    if (mark.right > chain.band.right) {
+        chain.trailingMarks.push(mark);
+        chain.right = chain.trailingMarks.length > MAX_TRAILING_MARK_COUNT ? chain.band.right : Math.max(chain.right, mark.right);
+    }
+}
+
+/** Links `glyphs` into chains along the x axis of `frame`. A glyph lower than `minHeight` starts no chain. */
+export function chainGlyphs(glyphs: Glyph[], frame: TextFrame, minHeight: number): GlyphChain[] {
+    const framedGlyphs = glyphs.map(glyph => frameGlyph(glyph, frame)).sort((first, second) => first.left - second.left);
+    const chains: GlyphChain[] = [];
+    let openChains: GlyphChain[] = [];
+    for (const glyph of framedGlyphs) {
+        openChains = openChains.filter(({ band, right }) => glyph.left - right <= MAX_GAP * (band.bottom - band.top));
+        const nearbyChains = openChains.filter(chain => isInRow(chain, glyph));
+        const [longestChain] = nearbyChains
+            .filter(chain => isNextLetter(chain, glyph))
+            .sort((first, second) => second.letters.length - first.letters.length);
+        if (longestChain) {
+            appendLetter(longestChain, glyph);
+            continue;
+        }
+        // What is a mark beside a large shape may also be the first letter of a smaller text.
+        nearbyChains.filter(chain => isNextMark(chain, glyph)).forEach(chain => appendMark(chain, glyph));
+        if (getHeight(glyph) >= minHeight) {
+            const chain = { letters: [glyph], trailingMarks: [], band: mergeBounds([glyph]), right: glyph.right };
+            chains.push(chain);
+            openChains.push(chain);
+        }
+    }
+    return chains;
+}

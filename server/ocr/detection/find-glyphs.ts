@@ -1,0 +1,138 @@
+import { median } from 'simple-statistics';
+import { getHeight, getWidth, TextFrame, type Bounds } from '../geometry';
+import type { GrayImage } from '../gray-image';
+import { classifyPixels, DARK, FLAT, getMeanRange, measureWindows, type TileRanges } from './classify-pixels';
+
+/** A connected shape that may be a letter, a few letters that touch, or a punctuation mark. */
+export interface Glyph {
+    isDark: boolean;
+    /** The x and y, alternating, of each pixel on its edge. */
+    outline: number[];
+    /** The length of its edge over that of its bounding box: 1 for a brick or a leaf, and about 1.5 for a letter. */
+    complexity: number;
+    strokeWidth: number;
+    inkLevel: number;
+    backgroundLevel: number;
+    /** How much its surroundings differ from `backgroundLevel`, as a fraction of its contrast. */
+    clutter: number;
+}
+
+const MIN_EDGE_LENGTH = 8;
+const MAX_EDGE_LENGTH = 8000;
+/** Ink is enclosed by its background. The background around ink also borders on flat pixels. */
+const MAX_FLAT_EDGE_FRACTION = 0.1;
+const MAX_CLUTTER = 0.25;
+const SURROUNDINGS_MARGIN_PIXELS = 3;
+const SIDE_FRACTIONS = [0, 0.25, 0.5, 0.75];
+const IMAGE_FRAME = new TextFrame(0);
+
+interface Level {
+    width: number;
+    pixelSize: number;
+    windows: TileRanges;
+    classes: Uint8Array;
+}
+
+interface Component {
+    area: number;
+    edgePixels: number[];
+    edgeLength: number;
+    flatEdgeLength: number;
+}
+
+/** Visits the 4-connected pixels that have the class of `startIndex`. */
+function fillComponent({ classes, width }: Level, unvisited: Uint8Array, startIndex: number): Component {
+    const edgePixels: number[] = [];
+    const edgeLengthsByClass = [0, 0, 0];
+    const neighborOffsets = [-width, width, -1, 1];
+    const stack = [startIndex];
+    let area = 0;
+    unvisited[startIndex] = 0;
+    for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
+        area++;
+        let isEdge = false;
+        for (let side = 0; side < neighborOffsets.length; side++) {
+            const neighbor = index + neighborOffsets[side];
+            if (classes[neighbor] !== classes[index]) {
+                edgeLengthsByClass[classes[neighbor]]++;
+                isEdge = true;
+            } else if (unvisited[neighbor]) {
+                unvisited[neighbor] = 0;
+                stack.push(neighbor);
+            }
+        }
+        if (isEdge) {
+            edgePixels.push(index);
+        }
+    }
+    return {
+        area,
+        edgePixels,
+        edgeLength: edgeLengthsByClass.reduce((total, length) => total + length),
+        flatEdgeLength: edgeLengthsByClass[FLAT],
+    };
+}
+
+function isInk({ edgeLength, flatEdgeLength }: Component): boolean {
+    return edgeLength >= MIN_EDGE_LENGTH && edgeLength <= MAX_EDGE_LENGTH && flatEdgeLength <= MAX_FLAT_EDGE_FRACTION * edgeLength;
+}
+
+/** Returns gray levels along a rectangle that is `margin` outside `bounds`. */
+function sampleSurroundings({ pixels, width, height }: GrayImage, bounds: Bounds, margin: number): number[] {
+    const [left, right] = [Math.max(0, bounds.left - margin), Math.min(width - 1, bounds.right + margin)];
+    const [top, bottom] = [Math.max(0, bounds.top - margin), Math.min(height - 1, bounds.bottom + margin)];
+    const samples: number[] = [];
+    for (const fraction of SIDE_FRACTIONS) {
+        const [offsetX, offsetY] = [fraction * (right - left), fraction * (bottom - top)];
+        samples.push(
+            pixels[Math.floor(top) * width + Math.floor(left + offsetX)],
+            pixels[Math.floor(top + offsetY) * width + Math.floor(right)],
+            pixels[Math.floor(bottom) * width + Math.floor(right - offsetX)],
+            pixels[Math.floor(bottom - offsetY) * width + Math.floor(left)],
+        );
+    }
+    return samples;
+}
+
+function createGlyph(
+    { area, edgePixels, edgeLength }: Component,
+    { width, pixelSize, windows, classes }: Level,
+    fullImage: GrayImage,
+): Glyph {
+    const isDark = classes[edgePixels[0]] === DARK;
+    const outline: number[] = [];
+    for (const index of edgePixels) {
+        outline.push(((index % width) + 0.5) * pixelSize, (Math.floor(index / width) + 0.5) * pixelSize);
+    }
+    const bounds = IMAGE_FRAME.measureBounds(outline);
+    const boxEdgeLength = (2 * (getWidth(bounds) + getHeight(bounds))) / pixelSize + 4;
+    const { minimum, maximum } = getMeanRange(windows, edgePixels, width);
+    const [inkLevel, backgroundLevel] = isDark ? [minimum, maximum] : [maximum, minimum];
+    const surroundings = sampleSurroundings(fullImage, bounds, SURROUNDINGS_MARGIN_PIXELS * pixelSize);
+    const clutter = median(surroundings.map(sample => Math.abs(sample - backgroundLevel))) / (maximum - minimum);
+    const strokeWidth = (2 * area * pixelSize) / edgeLength;
+    return { isDark, outline, complexity: edgeLength / boxEdgeLength, strokeWidth, inkLevel, backgroundLevel, clutter };
+}
+
+/** Returns how much the ink and the background of two glyphs differ, as a fraction of their contrast. */
+export function getColorDifference(first: Glyph, second: Glyph): number {
+    const contrast = Math.abs(first.backgroundLevel - first.inkLevel + second.backgroundLevel - second.inkLevel) / 2;
+    return (Math.abs(first.inkLevel - second.inkLevel) + Math.abs(first.backgroundLevel - second.backgroundLevel)) / contrast;
+}
+
+/** Finds dark and light glyphs in one pyramid level, whose pixels are `pixelSize` times those of `fullImage`. */
+export function findGlyphs(image: GrayImage, pixelSize: number, fullImage: GrayImage): Glyph[] {
+    const windows = measureWindows(image);
+    const level = { width: image.width, pixelSize, windows, classes: classifyPixels(image, windows) };
+    const unvisited = level.classes.slice();
+    const components: Component[] = [];
+    for (let index = 0; index < unvisited.length; index++) {
+        if (unvisited[index]) {
+            components.push(fillComponent(level, unvisited, index));
+        }
+    }
+    return components
+        .filter(isInk)
+        .map(component => createGlyph(component, level, fullImage))
+        .filter(glyph => glyph.clutter <= MAX_CLUTTER);
+}

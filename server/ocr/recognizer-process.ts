@@ -1,0 +1,53 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import type { OcrResponse } from '~/modules/api/schemas/ocr';
+import type { Language } from '~/modules/language';
+import { HttpError } from '../http/http-error';
+import { TYPESCRIPT_EXEC_ARGV } from '../typescript-loader';
+
+export interface RecognitionTask {
+    file: Uint8Array;
+    language: Language;
+}
+
+export type RecognitionResult = OcrResponse | 'invalid_image';
+
+/**
+ * The child process that recognizes one image at a time. A process, unlike a thread, returns all of its native and WebAssembly
+ * memory when it ends, and can be stopped in the middle of a libvips call.
+ */
+export class RecognizerProcess {
+    private readonly child: ChildProcess;
+    private readonly lifetime = new AbortController();
+
+    constructor(languageDirectory: string) {
+        this.child = fork(path.join(__dirname, 'recognizer-main.ts'), [languageDirectory], {
+            execArgv: TYPESCRIPT_EXEC_ARGV,
+            serialization: 'advanced',
+            // Tesseract's diagnostics may quote recognized text.
+            stdio: 'ignore',
+        });
+        this.child.on('exit', () => this.stop()).on('error', () => this.stop());
+    }
+
+    get isRunning(): boolean {
+        return !this.lifetime.signal.aborted;
+    }
+
+    /** Rejects with a 503 when the process ends before it answers. */
+    async runTask(task: RecognitionTask): Promise<RecognitionResult> {
+        try {
+            this.child.send(task);
+            const [result] = await once(this.child, 'message', { signal: this.lifetime.signal });
+            return result;
+        } catch {
+            throw new HttpError(503, 'recognizer_stopped', 'Text recognition stopped before it finished the image');
+        }
+    }
+
+    stop(): void {
+        this.lifetime.abort();
+        this.child.kill('SIGKILL');
+    }
+}
