@@ -1,28 +1,10 @@
-import type { Language } from '~/modules/language';
-import { createWordSet } from './word-set';
-
-/** Frequent words that the other language lacks or hardly uses. Shared spellings ("is", "in", "we", "was", "want", "of") are left out. */
-const COMMON_WORDS: Record<Language, ReadonlySet<string>> = {
-    en: createWordSet(`
-        the and to that it you your for with are were be have has this these those they them their there she his him what where when who
-        why how which not no yes do does did don't doesn't didn't can can't could would should will won't i'm i'll i've i'd it's that's
-        you're what's where's let's my our at on from by about but or if some any much many very please thank thanks hello goodbye good
-        morning evening night today tomorrow yesterday here now need know think go going get see come take make give say said speak
-        understand look one two three four five time day people house train ticket only also just than then because after before out up
-        off other more first new nice right left closed welcome name love money much cheap buy pay eat bill keep until without`),
-    nl: createWordSet(`
-        de het een en van ik je jij jou jouw uw hij zij ze wij jullie hun mijn zijn haar ons onze niet geen ja nee dat dit deze er hier
-        daar wat waar wanneer wie waarom hoe hoeveel welke op aan voor naar bij uit om te tot als maar ook nog wel dan toch naar omdat
-        ben bent waren heb hebt heeft hebben wordt worden werd kan kun kunt kunnen wil wilt willen moet moeten mag zal zou zullen ga gaat
-        gaan kom komt komen doen doet weet zie zien spreek spreekt graag alstublieft alsjeblieft dank bedankt dankjewel hallo hoi doei
-        goed goede goedemorgen goedemiddag goedenavond ziens morgen vandaag gisteren vanavond nu altijd nooit veel erg twee drie vier vijf
-        uur tijd dag jaar mensen huis trein fiets alleen lekker leuk mooi nieuwe verboden gesloten welkom rekening kost betalen eten zonder`),
-};
+import { getOtherLanguage, type Language } from '~/modules/language';
+import { COMMON_WORDS, SHARED_WORDS } from './common-words';
 
 /** Letter sequences that are typical of one language and rare in the other. */
 const TYPICAL_SPELLING: Record<Language, RegExp> = {
-    en: /^(?:th|wh|sh|kno|y[aeo])|(?:[^aeo]y|tions?|ght|ould|ous|ness|[^eo]ed|ck|ll|ss|th|sh|[ao]w|ve|ce|ure|ble)$|ea[dkrstv]|oa[dt]/,
-    nl: /ij|aa|uu|ieu|ouw|oe[dfgiklnpr]|cht|^(?:sch[aeiru]|z[aeiouw]|vl|vr|kl|kr|ko|ui)|ui[kmpz]|(?:heid|isch|ische|tje|tjes|tie|ig|ige|[kzg]en|eren)$/,
+    en: /^(?:th|wh|sh|y[aeo])|(?:[^o]y|tions?|ght|ould|ous|ness|[^eio]ed|ck|ll|ss|th|sh|[ao]w|[^e]ve|ce|ure|[bpt]le|ic|[^ast]al)$|ea[dkrstv]|oa[dt]/g,
+    nl: /ij|aa|uu|ieu|ouw|oe[dfgiklnpr]|cht|ui[kmpz]|^(?:sch[aeiru]|z[aeiouw]|v[lr]|k[lorw]|ui|ge[bdghklmsvwz]|ver[bghklnpvwz])|(?:heid|ische?|jes?|tie|ige?|[bgjlnz]en|eren|[kn]ken|nden|eerd|uis)$/g,
 };
 
 /** Enough for a verdict, and it bounds the time per keystroke. */
@@ -53,10 +35,18 @@ function findEvidenceWords(text: string): string[] {
     });
 }
 
+function scoreWord(word: string, language: Language): number {
+    if (COMMON_WORDS[language].has(word)) {
+        return COMMON_WORD_SCORE;
+    }
+    if (COMMON_WORDS[getOtherLanguage(language)].has(word)) {
+        return 0;
+    }
+    return SHARED_WORDS[language].has(word) ? 1 : Math.min(word.match(TYPICAL_SPELLING[language])?.length ?? 0, COMMON_WORD_SCORE);
+}
+
 function scoreWords(words: string[], language: Language): number {
-    const scoreWord = (word: string): number =>
-        COMMON_WORDS[language].has(word) ? COMMON_WORD_SCORE : Number(TYPICAL_SPELLING[language].test(word));
-    return words.reduce((score, word) => score + scoreWord(word), 0);
+    return words.reduce((score, word) => score + scoreWord(word, language), 0);
 }
 
 /** Returns the language that `text` is clearly in, or undefined for mixed, ambiguous or too little text. */

@@ -36,6 +36,13 @@ function getFormalFormOfJe(before: string, after: string): string {
     return /\b(?:je|jij|u) $/i.test(before) ? 'zich' : 'u';
 }
 
+function correctReflexivePronouns(dutchText: string, formality: Formality): string {
+    if (formality === 'informal') {
+        return dutchText.replace(/\b(j(?:e|ij)(?: (?:kunt|moet|hoeft|mag|wilt|zult|hebt|voelt))?) zich(zelf)?\b/gi, '$1 je$2');
+    }
+    return replaceInContext(dutchText, /(?<=\b[Uu] )u(?= )/g, ({ after }) => (startsWithNonNoun(after) ? 'zich' : 'uw'));
+}
+
 /**
  * Rewrites `dutchText` in the form of address `formality`, with its verbs. The rules suffice for set phrases and for the few words that
  * escape the model's steering. They do not parse, so free text is translated again instead.
@@ -45,8 +52,5 @@ export function convertFormality(dutchText: string, formality: Formality): strin
         const key = word.toLowerCase();
         return matchLetterCase(word, key === 'je' ? getFormalFormOfJe(before, after) : REPLACEMENTS[formality][key]);
     });
-    const agreeingText = correctVerbAgreement(convertedText, formality);
-    return formality === 'informal'
-        ? agreeingText.replace(/\b(j(?:e|ij)(?: (?:kunt|moet|hoeft|mag|wilt|zult|hebt|voelt))?) zich(zelf)?\b/gi, '$1 je$2')
-        : agreeingText;
+    return correctReflexivePronouns(correctVerbAgreement(convertedText, formality), formality);
 }

@@ -25,22 +25,29 @@ const FOLLOWS_TIME_CUE = new RegExp(
     `^$|\\b${joinAlternatives("at by until till since before after it's it.is it.was is.it time.is now say tomorrow today \\w+day")},? (?:(?:about|around|almost|nearly|already|exactly|only|just) )?$`,
     'i',
 );
+const FOLLOWS_TIME_PREPOSITION = /\b(?:at|until|till|since|before|after) (?:about |around )?$/i;
+const PRECEDES_UNIT = /^[ -](?:hundred|thousand|million|times|percent|of|each|a piece|dollars?|euros?|pounds?|years?|miles|degrees)\b/i;
 const FOLLOWS_WEAK_TIME_CUE = /\b(?:around|about|from|to|for|between|and|or|the) $/i;
 /** British English writes 8:30 as "8.30", which is also a decimal number. */
 const FOLLOWS_DOTTED_TIME_CUE =
     /\b(?:at|until|till|before|after|departure|arrival|\w+day):? $|(?<![$£€\d])[012]?\d\.(?:00|15|30|45) ?(?:[-–]|to) ?$/i;
-const STARTS_DOTTED_RANGE = /^ ?(?:[-–]|to) ?[012]?\d\.(?:00|15|30|45)\b/;
+const PRECEDES_DOTTED_TIME_CUE =
+    /^ ?(?:[-–]|to) ?[012]?\d\.(?:00|15|30|45)\b|^ (?:train|bus|ferry|flight|tonight|in the (?:morning|afternoon|evening))/;
 const FOLLOWS_DETERMINER = /\b(?:the|an?|first|second|other|one|in|each|last|top|bottom) $/i;
 /** A time is followed by punctuation or a function word. A range of counts ("five to ten people") is followed by its noun. */
 const ENDS_PHRASE = new RegExp(
     `^(?:$|[.,;:!?)"]| [-–]| ${joinAlternatives(`
-        in at on and or but so then if when because to till until for from with outside near is was would will works suits sharp already
+        in at on and or but so then if when unless although as while once because to till until for from with outside near is was would will works suits sharp already
         now here there today tomorrow tonight yesterday this that next last every each the a i we you he she they it please ok okay instead
         train bus ferry flight \\w+day`)}\\b)`,
     'i',
 );
 /** The rest of a range whose end has the meridiem of both: "2-4 pm". */
 const RANGE_END = new RegExp(`^ ?(?:[-–]|to|and|or|until|till) ?(1[0-2]|0?[1-9])(?:[:.][0-5]\\d)?${MERIDIEM}\\b`, 'i');
+
+function isInTimePosition(before: string, after: string): boolean {
+    return FOLLOWS_TIME_PREPOSITION.test(before) && !PRECEDES_UNIT.test(after);
+}
 
 function applyMeridiem(time: ClockTime, meridiem: string | undefined): ClockTime {
     if (meridiem === undefined || time.hour > 12) {
@@ -58,9 +65,9 @@ function parseRelativeTime({ groups, before, after }: MatchInContext): ClockTime
 
     let isTime: boolean;
     if (relation === undefined) {
-        isTime = !FOLLOWS_DETERMINER.test(before) && endsPhrase;
+        isTime = isInTimePosition(before, after) || (endsPhrase && !FOLLOWS_DETERMINER.test(before));
     } else if (relation === 'past' || isQuarter || minuteUnit) {
-        isTime = endsPhrase || offsetText === 'half' || /\bat $/i.test(before);
+        isTime = endsPhrase || offsetText === 'half' || isInTimePosition(before, after);
     } else {
         const isBareRange = before === '' && /\d/.test(offsetText);
         isTime = offsetText !== 'half' && minutes % 5 === 0 && endsPhrase && FOLLOWS_TIME_CUE.test(before) && !isBareRange;
@@ -77,7 +84,8 @@ function parseRelativeTime({ groups, before, after }: MatchInContext): ClockTime
 }
 
 function parseSpokenDigitalTime({ groups: [hourText = '', minuteText, meridiem], before, after }: MatchInContext): ClockTime | undefined {
-    const hasTimeContext = (FOLLOWS_TIME_CUE.test(before) || FOLLOWS_WEAK_TIME_CUE.test(before)) && ENDS_PHRASE.test(after);
+    const followsCue = FOLLOWS_TIME_CUE.test(before) || FOLLOWS_WEAK_TIME_CUE.test(before);
+    const hasTimeContext = isInTimePosition(before, after) || (followsCue && ENDS_PHRASE.test(after));
     // In "which one am I", "am" is the verb.
     const hasMeridiem = meridiem !== undefined && !/^ I\b/i.test(after);
     if (!hasMeridiem && !(minuteText && hasTimeContext)) {
@@ -104,7 +112,7 @@ function parseNumericTime({
 }: MatchInContext): ClockTime | undefined {
     const meridiem = ownMeridiem ?? inferMeridiem(Number(hourText), after);
     const isDottedTime =
-        separator === '.' && (FOLLOWS_DOTTED_TIME_CUE.test(before) || STARTS_DOTTED_RANGE.test(after)) && ENDS_PHRASE.test(after);
+        separator === '.' && (FOLLOWS_DOTTED_TIME_CUE.test(before) || PRECEDES_DOTTED_TIME_CUE.test(after)) && ENDS_PHRASE.test(after);
     if (meridiem === undefined && separator !== ':' && !isDottedTime) {
         return undefined;
     }

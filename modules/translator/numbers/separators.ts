@@ -32,11 +32,6 @@ export function convertSeparators(text: string, source: Language): string {
     });
 }
 
-/** Removes the dash of a whole Dutch amount: "€ 25,-" is "€ 25". */
-export function removeCentsDashes(dutchText: string): string {
-    return dutchText.replace(/(\d),[-–=]{1,2}(?!\d)/g, '$1');
-}
-
 export function removeSeparators(number: string): string {
     return number.replace(/[.,]/g, '');
 }

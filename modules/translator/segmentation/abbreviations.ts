@@ -31,6 +31,9 @@ const ABBREVIATIONS: Record<Language, Record<AbbreviationKind, ReadonlySet<strin
     },
 };
 
+/** These differ only in letter case from an abbreviation. */
+const ACRONYMS = createWordSet('VS NL BV CA');
+
 /** An initial ("J", "Th", "IJ") or letters with periods between them ("a.u.b", "U.S", "Ph.D"). */
 const INITIALS = /^(?:\p{L}|Th|Chr|Ph|IJ|(?:\p{L}+-)?(?:\p{L}{1,2}\.-?)+\p{L}{1,3})$/u;
 
@@ -38,6 +41,9 @@ const INITIALS = /^(?:\p{L}|Th|Chr|Ph|IJ|(?:\p{L}+-)?(?:\p{L}{1,2}\.-?)+\p{L}{1,
 export function getAbbreviationKind(word: string, language: Language): AbbreviationKind | undefined {
     const { prefix, numberPrefix, ambiguous } = ABBREVIATIONS[language];
     const key = word.toLowerCase();
+    if (ACRONYMS.has(word)) {
+        return undefined;
+    }
     if (prefix.has(key)) {
         return 'prefix';
     }

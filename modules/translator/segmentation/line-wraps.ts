@@ -15,11 +15,11 @@ const FULL_LINE_RATIO = 0.8;
 
 const HYPHENATED_END = /[\p{L}\d][-\u00AD\u2010\u2011]$/u;
 const TERMINATED_END = /[.!?…]["'”’)]*$/;
-const SENTENCE_END = /[\p{L}\d)%]{2}["'”’]?[.!?…]["'”’)]*(?:\s+\p{Lu}|$)/u;
+const SENTENCE_END = /[\p{L}\d)%]{2}["'”’]?[.!?…]["'”’)]*(?:\s+["'“‘(]?\p{Lu}|$)/u;
 /** Continuation words that can also end a sentence: "hoe gaat het", "where are you from". */
 const AMBIGUOUS_LAST_WORD = /^(?:het|dat|die|deze|een|van|door|bij|worden|this|to|for|from|with|at|of|by)$/;
 const PRICE = /^[€$£]?\d+[.,](?:\d\d?|-+)$|^[€$£]\d+$/;
-const CONTACT_LINE = /^(?:\S+@\S+[^.\s]|(?:https?:|www\.)\S+[^.\s])$|^[\p{L}.-]{1,20}(?: [\p{L}.]{1,20})?:\s|^tel\b/u;
+const CONTACT_LINE = /^(?:\S+@\S+[^.\s]|(?:https?:|www\.)\S+[^.\s])$|^[\p{L}.-]{1,20}(?: [\p{L}.]{1,20})?:\s(?!["'“‘])|^tel\b/u;
 const SALUTATION =
     /^(?:geachte|beste|lieve|hoi|hallo|hey|dag|goede\p{L}+|dear|hi|hello|good \p{L}+)(?: [^\s,]+,?){0,5},$|^(?:\p{L}+ ){0,3}(?:groet(?:en|jes)?|hoogachtend|liefs|mvg|regards|sincerely|faithfully|wishes|cheers|thanks|best|love),$/iu;
 
@@ -29,28 +29,46 @@ interface ParagraphLayout {
     startsInLowerCase: boolean;
     /** Whether some line of several words continues in lower case on the next line. */
     hasBrokenSentence: boolean;
-    /** Whether there are three or more lines and none starts in lower case, which is unlikely for wrapped prose. */
+    /** Whether so many full lines break inside a sentence that every full line counts as wrapped. */
+    isRunningText: boolean;
+    /** Whether three or more lines all start with a capital and at most the last has a sentence end, as in a menu. */
     isCapitalizedList: boolean;
     language: Language;
-}
-
-function measureParagraph(lines: Line[], language: Language): ParagraphLayout {
-    return {
-        width: lines.reduce((width, line) => Math.max(width, line.content.length), 0),
-        startsInLowerCase: getInitialCase(lines[0].content) === 'lower',
-        hasBrokenSentence: lines.slice(1).some((next, index) => {
-            const { content } = lines[index];
-            const isContinued = !next.marker && getInitialCase(next.content) === 'lower' && !CONTACT_LINE.test(next.content);
-            return isContinued && content.includes(' ') && !/[.!?:]$/.test(content) && !SALUTATION.test(content);
-        }),
-        isCapitalizedList: lines.length > 2 && lines.every(line => getInitialCase(line.content) !== 'lower'),
-        language,
-    };
 }
 
 /** Returns the length that `line` would have with the first word of `next` appended. */
 function getExtendedLength(line: Line, next: Line): number {
     return line.content.length + 1 + getTextAfter(next.content, 0).split(' ', 1)[0].length;
+}
+
+function isFullLine(line: Line, next: Line, width: number): boolean {
+    return getExtendedLength(line, next) >= width * FULL_LINE_RATIO && width <= MAX_PROSE_WIDTH;
+}
+
+function isBrokenSentence({ content }: Line, next: Line): boolean {
+    const isContinued = !next.marker && getInitialCase(next.content) === 'lower' && !CONTACT_LINE.test(next.content);
+    return isContinued && content.includes(' ') && !/[.!?:]$/.test(content) && !SALUTATION.test(content);
+}
+
+function measureParagraph(lines: Line[], language: Language): ParagraphLayout {
+    const width = lines.reduce((maxLength, line) => Math.max(maxLength, line.content.length), 0);
+    const brokenLinePairs = lines.slice(1).flatMap((next, index) => (isBrokenSentence(lines[index], next) ? [[lines[index], next]] : []));
+    const fullBrokenLineCount = brokenLinePairs.filter(([line, next]) => isFullLine(line, next, width)).length;
+    return {
+        width,
+        startsInLowerCase: getInitialCase(lines[0].content) === 'lower',
+        hasBrokenSentence: brokenLinePairs.length > 0,
+        isRunningText:
+            fullBrokenLineCount >= Math.max(2, lines.length / 3) &&
+            lines.some(line => SENTENCE_END.test(line.content) && line.content.includes('.')),
+        isCapitalizedList:
+            lines.length > 2 &&
+            lines.every(
+                (line, index) =>
+                    getInitialCase(line.content) !== 'lower' && (index === lines.length - 1 || !SENTENCE_END.test(line.content)),
+            ),
+        language,
+    };
 }
 
 /** Returns whether the break between `line` and `next` is a wrap. `reachesSentenceEnd` says whether `next` runs on to a sentence end. */
@@ -67,14 +85,16 @@ function isWrap(line: Line, next: Line, reachesSentenceEnd: boolean, layout: Par
         return false;
     }
 
-    const extendedLength = getExtendedLength(line, next);
-    const isFull = extendedLength >= width * FULL_LINE_RATIO && width <= MAX_PROSE_WIDTH;
+    const isFull = isFullLine(line, next, width);
     const isFullProse = isFull && width >= MIN_PROSE_WIDTH;
     const continuesInLowerCase = getInitialCase(next.content) === 'lower';
     if (TERMINATED_END.test(lastWord)) {
         const kind = getAbbreviationKind(lastWord.slice(0, -1), language);
         const isInsideSentence = kind !== undefined && reachesSentenceEnd && (kind === 'prefix' || continuesInLowerCase || isFull);
-        return isInsideSentence || (layout.hasBrokenSentence && reachesSentenceEnd && isFull && extendedLength > width);
+        return isInsideSentence || (layout.hasBrokenSentence && reachesSentenceEnd && isFull && getExtendedLength(line, next) > width);
+    }
+    if (layout.isRunningText && isFull && !CONTACT_LINE.test(next.content)) {
+        return true;
     }
     if (startsWithSentenceOpener(next.content, language) && !(isFull && isContinuationWord(lastWord, language))) {
         return false;

@@ -14,6 +14,7 @@ const FACE_OR_GESTURE = /^[:;\u{1F600}-\u{1F64F}\u{1F910}-\u{1F92F}\u{1F970}-\u{
 /** A single letter after one of these words is a label and not an initial. */
 const ENDS_WITH_LETTER_LABEL =
     /\b(?:vitamine?|plan|gate|zone|type|gro[eu]p|klasse|class|rijbewijs|bijlage|appendix|opti(?:e|on)|ingang|entrance|hall?|bloc?k|\w*label|terminal|gebouw|building) [A-Z]$/i;
+const ENDS_WITH_NAME = / [a-z]+ [A-Z]\w+$/;
 const STARTS_WITH_DIGIT = /^[+#]?\d/;
 const ORDINAL = /^\d{1,2}(?:e|de|ste|st|nd|rd|th)?$/;
 /** An unlisted abbreviation is unlikely to be longer than this. */
@@ -55,7 +56,9 @@ function isFinalPunctuation(punctuation: string, closers: string, context: Bound
     if (punctuation === '.') {
         return isFinalPeriod(context);
     }
-    return /[!?]/.test(punctuation) || !continuesInLowerCase;
+    // An ellipsis, or the mark in a name such as "Yahoo!", may be inside a sentence.
+    const mayBeInsideSentence = !/[!?]/.test(punctuation) || ENDS_WITH_NAME.test(context.previousText);
+    return !(mayBeInsideSentence && continuesInLowerCase);
 }
 
 /** In chat an emoji replaces the period, unless it stands for a word, as in "I ❤️ Amsterdam" and "our 🐕 is ill". */

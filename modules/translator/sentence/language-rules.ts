@@ -2,14 +2,21 @@ import type { Language } from '~/modules/language';
 import { rewriteDutchUnits } from '~/modules/translator/numbers/dutch-units';
 import type { SpanTable } from '~/modules/translator/spans/span-table';
 
-/** The corrections of one source language. Both functions work on masked text. */
+/** The corrections of one source language. */
 interface LanguageRules {
+    /** Runs before any span is masked. */
+    normalizeNotation(sentence: string): string;
     rewriteSource(maskedText: string): string;
     correctOutput(maskedText: string, maskedOutput: string, spans: SpanTable): string;
 }
 
 const DUTCH_DAY_PART = /ochtend|morgens|vanmorgen|middag|avond|nacht|\b[ap]\.?m\b/i;
 const MERIDIEM = /(?<=\d) ?(?:[ap]\.m\.?|[ap]m\b)/gi;
+
+/** Rewrites "€ 25,-" as "€ 25", and "½ pond" as "0,5 pond". */
+function normalizeDutchNotation(sentence: string): string {
+    return sentence.replace(/(\d),[-–=]{1,2}(?!\d)/g, '$1').replace(/(\d?)½(?= ?(?:ons|pond)\b)/g, (_, whole: string) => `${whole || 0},5`);
+}
 
 /** Removes an "a.m." or "p.m." that the source gives no reason for: the model closes shops "at 6 a.m.". */
 function removeGuessedMeridiems(dutchText: string, output: string): string {
@@ -26,11 +33,13 @@ function translateEnglishTitles(output: string): string {
 
 export const LANGUAGE_RULES: Record<Language, LanguageRules> = {
     en: {
+        normalizeNotation: sentence => sentence.replace(/(?<=^|[\s$£€])\.(?=\d)/g, '0.'),
         // Dutch has one title for women, and the model drops "Ms".
         rewriteSource: maskedText => maskedText.replace(/\b(?:Ms\.?|Miss)(?= [A-Z]+\d)/g, 'Mrs.'),
         correctOutput: (_, maskedOutput) => translateEnglishTitles(maskedOutput),
     },
     nl: {
+        normalizeNotation: normalizeDutchNotation,
         rewriteSource: rewriteDutchUnits,
         correctOutput: (maskedText, maskedOutput, spans) => spans.correctEnglishArticles(removeGuessedMeridiems(maskedText, maskedOutput)),
     },

@@ -16,8 +16,9 @@ const SINGLE_WORD = /^(\p{L}\p{Ll}{2,})[.!?]*$/u;
 const PERIOD_AFTER_TWO_WORDS = /^([^\s.]+(?: [^\s.]+)?)\.$/;
 const DUTCH_WORD_CUE: Cue = { text: 'Het woord:', targetPrefix: 'The word:' };
 const STARTS_WITH_GERUND = /^(?!Bring|During|Nothing)[A-Z][a-z]{2,}ing /;
-const ENDS_WITH_INSTRUCTION_VERB = new RegExp(
-    `${joinAlternatives(`
+const FINITE_CLAUSE = /\b(?:is|zijn|was|kan|kunnen|moet|moeten|mag|mogen|heeft|hebben|wordt|worden|te)\b/;
+const INFINITIVE_INSTRUCTION = new RegExp(
+    `^(?:\\S+ ){1,7}(?:aan|af|dicht|in|mee|op|terug|toe|uit|vrij|weg|achter|schoon)?${joinAlternatives(`
         houden sluiten bewaren plaatsen gebruiken wassen laten melden trekken zetten doen nemen schudden scannen tonen dragen leggen
         hangen vegen spoelen ruimen leveren vullen voegen drukken wachten bellen kloppen gooien brengen schakelen`)}(?:,? alstublieft)?[.!]?$`,
 );
@@ -40,8 +41,7 @@ function findCorrectiveInput(dutchText: string, output: string): ModelInput | un
         return applyCue(DUTCH_WORD_CUE, copiedWord.toLowerCase());
     }
     // Dutch signs give instructions in the infinitive: "Deur gesloten houden" is not "Keeping the door closed".
-    const isInstruction =
-        STARTS_WITH_GERUND.test(output) && ENDS_WITH_INSTRUCTION_VERB.test(dutchText) && !/\b(?:is|zijn|kan|moet)\b/.test(dutchText);
+    const isInstruction = STARTS_WITH_GERUND.test(output) && INFINITIVE_INSTRUCTION.test(dutchText) && !FINITE_CLAUSE.test(dutchText);
     return isInstruction ? { text: dutchText, targetPrefix: 'Please' } : undefined;
 }
 

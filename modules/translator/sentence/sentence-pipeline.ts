@@ -4,7 +4,6 @@ import { FORMALITY_CUES } from '~/modules/translator/formality/formality-cues';
 import type { Glossary } from '~/modules/translator/glossary/glossary';
 import { isAllCapitals, matchLetterCase } from '~/modules/translator/letter-case';
 import { protectClockTimes } from '~/modules/translator/numbers/clock-times';
-import { removeCentsDashes } from '~/modules/translator/numbers/separators';
 import { protectSpelledNumbers } from '~/modules/translator/numbers/spelled-numbers';
 import { protectGlossaryPieces } from '~/modules/translator/spans/glossary-spans';
 import { protectNames } from '~/modules/translator/spans/names';
@@ -41,7 +40,7 @@ async function translateWithModel(maskedText: string, spans: SpanTable, options:
 /** Translates one cleaned sentence. The first call of `options.translateSentence` happens before this function returns. */
 export async function runSentencePipeline(sentence: string, options: SentenceOptions): Promise<string> {
     const { source, glossary, formality } = options;
-    const { prefix, body, suffix } = splitFrame(source === 'nl' ? removeCentsDashes(sentence) : sentence, source);
+    const { prefix, body, suffix } = splitFrame(LANGUAGE_RULES[source].normalizeNotation(sentence), source);
     const spans = new SpanTable(body);
     const maskedText = protectNames(protectVerbatimSpans(body, spans.protectSpan), source, spans.protectSpan);
     const isInCapitals = isAllCapitals(spans.removePlaceholders(maskedText));

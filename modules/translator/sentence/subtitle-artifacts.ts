@@ -1,6 +1,7 @@
 const MAX_SHORT_LENGTH = 40;
 const DASH = /[-–—]/;
 const SENTENCE_BREAK = /(?<=[.!?])(?<!\b(?:Mrs?|Ms|Dr|St|[A-Za-z]|[Dd]hr)\.) (?:- )?(?=[A-Z])/;
+const REPEATED_ANSWER = /^(.{2,}?)(,? \1)+(?=[.!?,]*$)/i;
 
 function normalizePhrase(phrase: string): string {
     return phrase.toLowerCase().replace(/[.!?]+$/, '');
@@ -18,7 +19,9 @@ export function removeSubtitleArtifacts(sourceText: string, output: string): str
     const distinctSentences = sentences.filter(
         (sentence, index) => !sentences.slice(0, index).some(earlier => normalizePhrase(earlier).includes(normalizePhrase(sentence))),
     );
-    const answer = distinctSentences.join(' ');
-    const repeatsWords = new Set(sourceWords).size < sourceWords.length;
-    return repeatsWords ? answer : answer.replace(/^(.{2,}?)(?:,? \1)+(?=[.!?,]*$)/i, '$1');
+    // "Ja, ja" says its word twice, and so may its translation.
+    const repetitionCount = Math.floor(sourceWords.length / new Set(sourceWords).size) - 1;
+    return distinctSentences
+        .join(' ')
+        .replace(REPEATED_ANSWER, (_, answer: string, repetition: string) => answer + repetition.repeat(repetitionCount));
 }

@@ -13,10 +13,12 @@ const SURNAME = `${PARTICLES}${NAME_WORD}(?:-${PARTICLES}${NAME_WORD})?`;
 const INITIALS = '(?:(?:[A-Z]|Th|Chr|IJ)\\. ?){1,5}';
 
 const TITLES: Record<Language, string> = {
-    en: joinAlternatives('[Mm]rs?\\.? [Mm]s\\.? Mx\\.? Mister Miss(?!.You) [Dd]r\\.? Prof\\.? Professor Doctor'),
+    en: joinAlternatives(
+        '[Mm]rs?\\.? [Mm]s\\.? Mx\\.? Mister Miss(?!.You) [Dd]r\\.? Prof\\.? Professor Doctor Nurse Aunt Auntie Uncle Grandma Grandpa',
+    ),
     nl: joinAlternatives(`
         [Mm]eneer [Mm]ijnheer [Mm]evrouw (?<=e.)[Hh]eer [Dd]hr\\.? [Mm]evr\\.? [Mm]w\\.? [Dd]okter [Dd]rs?\\. [Mm]r\\. [Ii]r\\. [Ii]ng\\.
-        [Pp]rof\\. [Ff]amilie(?!.van.[A-Z]) [Ff]am\\. [Jj]uf [Jj]uffrouw`),
+        [Pp]rof\\. [Ff]amilie(?!.van.[A-Z]) [Ff]am\\. [Jj]uf [Jj]uffrouw [Mm]eester [Zz]uster [Oo][mp]a [Tt]ante [Oo]om [Bb]uur(?:man|vrouw)`),
 };
 const STREETS: Record<Language, string> = {
     en: `(?<=[a-z\\d,] )(?:${NAME_WORD} ){1,2}${joinAlternatives('Street Road Avenue Lane Crescent Terrace Boulevard')}\\b`,
@@ -35,6 +37,11 @@ const NAME_PATTERNS = { en: compileNamePatterns('en'), nl: compileNamePatterns('
 const TITLED_NAME_IN_CAPITALS =
     /\b((?:MRS?|MS|DR|DHR|MEVR|MW|MENEER|MEVROUW|E HEER)\.? )(?!OF |EN )((?:[A-Z]\. ?)*(?:(?:VAN|DE[NR]?) ){0,2}[A-ZÀ-Þ'-]{2,})(?!\d)/g;
 const TITLED_NAME_IN_LOWER_CASE = /\b((?:mrs?|dhr|mevr)\.? )(?!(?:and|or|en|of) )((?:(?:van|de[nr]?) ){0,2}[a-zß-ÿ]{2,})(?![\w.])/g;
+/** Dutch writes a common noun after a greeting in lower case, apart from the listed ones. */
+const GREETED_NAME = new RegExp(
+    `^((?:Beste|Lieve|Hoi) )(?!${joinAlternatives('Klant Ouder Bewoner Gast Collega Relatie Lezer Lid Leden Buren Heer Meneer Mevrouw Mam Pap Oma Opa Schat Alle Vriend Famil Team Student')})(${NAME_WORD})(?=[,!]$)`,
+    'g',
+);
 const NAME_WITH_INITIALS = new RegExp(
     `(?<![\\w.])(?!U\\.[SKN]\\.|V\\.S\\.|[BN]\\.V\\.|P\\.[SO]\\.|N\\.B\\.|[AP]\\.M\\.)${INITIALS}${SURNAME}`,
     'g',
@@ -48,15 +55,15 @@ const NAME_POSITION =
 
 /** Masks the names of people and streets, which the model would translate when they are also words ("Mrs. Long", "Anna Bakker"). */
 export function protectNames(sentence: string, language: Language, protectSpan: ProtectSpan): string {
-    const protectTitledName = (_: string, title: string, name: string): string =>
-        title + protectSpan({ translation: name, isVerbatim: true });
     const protectName = (name: string): string => protectSpan({ translation: name, isVerbatim: true, inlineText: name });
+    const protectTitledName = (_: string, title: string, name: string): string => title + protectName(name);
     if (isAllCapitals(sentence)) {
         return sentence.replace(TITLED_NAME_IN_CAPITALS, protectTitledName);
     }
     const { titledName, street } = NAME_PATTERNS[language];
     return sentence
         .replace(titledName, protectTitledName)
+        .replace(GREETED_NAME, protectTitledName)
         .replace(TITLED_NAME_IN_LOWER_CASE, protectTitledName)
         .replace(street, (name: string, index: number, text: string) => {
             // At the start of a sentence, "Snelweg" is a common noun unless a house number follows.
