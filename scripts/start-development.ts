@@ -1,30 +1,56 @@
 import { concurrently } from 'concurrently';
+import { networkInterfaces } from 'node:os';
+import { renderUnicodeCompact } from 'uqr';
 import { parseConfig } from '~/server/config';
 import { copyBrowserRuntime } from './copy-browser-runtime';
 import { EXPO_ENVIRONMENT } from './expo-cli';
+import { selectLanAddress } from './lan-address';
 
-/** How long a process may take to stop before it is killed. */
-const KILL_TIMEOUT_MS = 5000;
+const ALL_INTERFACES = '0.0.0.0';
 
-const { HOST, PORT } = parseConfig({ ...process.env, HOST: process.env.HOST || '0.0.0.0' });
+const { HOST, PORT } = parseConfig({ ...process.env, HOST: process.env.HOST || ALL_INTERFACES });
 const expoPort = Number(process.env.EXPO_PORT || 8081);
 const previewPort = Number(process.env.PREVIEW_PORT || 8082);
+const address = HOST === ALL_INTERFACES ? selectLanAddress(networkInterfaces()) : HOST;
+const browserHostname = HOST === ALL_INTERFACES ? 'localhost' : HOST;
 const hostOption = ['127.0.0.1', 'localhost'].includes(HOST) ? '--localhost' : '--lan';
-const clientOption = process.argv.includes('--dev-client') ? '--dev-client' : '--go';
-const expoEnvironment = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: PORT };
+const isDevelopmentBuild = process.argv.includes('--dev-client');
+const clientOption = isDevelopmentBuild ? '--dev-client' : '--go';
+const expoEnvironment = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: PORT, REACT_NATIVE_PACKAGER_HOSTNAME: address };
+
+/** Expo prints its own QR code only in interactive mode, which needs the terminal for itself. */
+function printAddresses(): void {
+    const phoneUrl = isDevelopmentBuild
+        ? `exp+pontje://expo-development-client/?url=${encodeURIComponent(`http://${address}:${expoPort}`)}`
+        : `exp://${address}:${expoPort}`;
+    console.log(`\n${renderUnicodeCompact(phoneUrl, { border: 2 })}\n`);
+    console.log(`Phone:    scan the code to open ${phoneUrl} in ${isDevelopmentBuild ? 'the development build' : 'Expo Go'}`);
+    console.log(`Browser:  http://${browserHostname}:${previewPort}`);
+    console.log(`Backend:  http://${browserHostname}:${PORT}/health`);
+    console.log('Press Ctrl-C to stop.\n');
+}
 
 copyBrowserRuntime();
-console.log(`Browser preview: http://localhost:${previewPort}\nBackend: http://localhost:${PORT}/health\n`);
 
-const { result } = concurrently(
+const {
+    commands: [phoneServer],
+    result,
+} = concurrently(
     [
-        { name: 'backend', command: 'npm start --silent', env: { HOST, PORT } },
+        { name: 'phone', command: `expo start ${clientOption} ${hostOption} --port ${expoPort}`, env: expoEnvironment },
         { name: 'preview', command: `expo start dev --web ${hostOption} --port ${previewPort}`, env: expoEnvironment },
-        // Expo prints its QR code only to a terminal, which `raw` passes through. It then also reads Ctrl-C, and its exit stops the others.
-        { name: 'phone', command: `expo start ${clientOption} ${hostOption} --port ${expoPort}`, env: expoEnvironment, raw: true },
+        { name: 'backend', command: 'npm start --silent', env: { HOST, PORT } },
     ],
-    { killOthersOn: ['success', 'failure'], killTimeout: KILL_TIMEOUT_MS, successCondition: 'first', prefixColors: ['blue', 'magenta'] },
+    { killOthersOn: ['success', 'failure'], prefixColors: ['cyan', 'magenta', 'blue'] },
 );
+
+const subscription = phoneServer.stdout.subscribe(output => {
+    // Expo logs its address once it listens.
+    if (output.includes(`:${expoPort}`)) {
+        subscription.unsubscribe();
+        printAddresses();
+    }
+});
 
 result.catch(() => {
     process.exitCode = 1;
