@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const nativeWindOptions = require('../theme/nativewind-options');
 
 const ROOT_DIRECTORY = path.dirname(__dirname);
 
@@ -15,13 +16,7 @@ function createMetroConfig(projectDirectory) {
     // A release build inlines this address, but Metro leaves it out of the cache key and would reuse that of an earlier build.
     config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
-    return withNativeWind(config, {
-        input: path.join(ROOT_DIRECTORY, 'theme', 'global.css'),
-        configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.js'),
-        // NativeWind's default of 14 would shrink `h-11` from 44 px to 38.5 px on a phone.
-        inlineRem: 16,
-        disableTypeScriptGeneration: true,
-    });
+    return withNativeWind(config, nativeWindOptions);
 }
 
 module.exports = { createMetroConfig };

@@ -32,7 +32,7 @@ export function ActionBar({ source, isTranslateDisabled, onTranslate, onTranscri
     }
 
     return (
-        <View className="-mt-8 gap-1.5 px-gutter pb-2.5">
+        <View className="-mt-8 gap-1.5 px-2 pb-2.5 min-[360px]:px-gutter">
             <FloatingBar>
                 <IconButton icon="camera-outline" label={t('camera')} shape="round" onPress={() => router.navigate('/camera')} />
                 <IconButton

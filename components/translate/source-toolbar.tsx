@@ -50,7 +50,7 @@ export function SourceToolbar({ text, isExpanded, onToggleExpanded, onPaste, onC
                     icon="clipboard-outline"
                     variant="neutral"
                     size="sm"
-                    className="mr-2.5"
+                    className="mr-2.5 py-1.5"
                     onPress={pasteText}
                 />
             ) : (

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { useColors, type ColorName } from '~/theme/use-colors';
 import { Icon, type IconName } from './icon';
 import { SpringPressable, type SpringPressableProps } from './spring-pressable';
-import { Text, type Tone } from './text';
+import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE, Text, type Tone } from './text';
 
 const VARIANTS = {
     primary: { surface: 'bg-primary-fill', tone: 'white' },
@@ -64,7 +64,12 @@ export function Button({
             {...props}>
             {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[ICON_COLORS[tone]]} />}
             {!isLoading && icon && <Icon name={icon} size={iconSize} color={ICON_COLORS[tone]} />}
-            <Text size={textSize} weight={variant === 'plain' ? 'medium' : 'semibold'} tone={tone} className="shrink text-center">
+            <Text
+                size={textSize}
+                weight={variant === 'plain' ? 'medium' : 'semibold'}
+                tone={tone}
+                maxFontSizeMultiplier={size === 'xl' ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE}
+                className="shrink text-center">
                 {label}
             </Text>
         </SpringPressable>

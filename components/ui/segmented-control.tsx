@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
                         onPress={() => onChange(option.value)}
                         containerClassName={classNames('shrink py-[7px]', !isCompact && 'grow')}
                         className={classNames(
-                            'min-h-[30px] justify-center rounded-card px-3',
+                            'min-h-[30px] justify-center rounded-card px-2.5',
                             isSelected ? 'bg-primary-fill' : 'bg-transparent',
                         )}>
                         <Text
