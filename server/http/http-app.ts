@@ -28,6 +28,12 @@ export async function createHttpApp(config: Config): Promise<HttpApp> {
     app.setNotFoundHandler(request => {
         throw new HttpError(404, 'not_found', `No ${request.method} route has this path`);
     });
+    // During shutdown, a keep-alive connection would otherwise stay open after its last response.
+    app.addHook('onResponse', async () => {
+        if (!app.server.listening) {
+            app.server.closeIdleConnections();
+        }
+    });
     await app.register(cors, { exposedHeaders: ['retry-after', 'content-range', 'etag'], maxAge: 86_400 });
     await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
     return app;

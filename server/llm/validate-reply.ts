@@ -13,6 +13,7 @@ const MAX_LENGTH_RATIO = 1.4;
 const LENGTH_MARGIN = 10;
 const COMMENTARY_MARKERS = [
     /translat|verta[al]/gi,
+    /^(sure|certainly|of course|okay|zeker|natuurlijk|oké)[!,.]/gi,
     /\b(dutch|english|nederlands|engels)\b/gi,
     /:(?!\d)/g,
     /[([]/g,

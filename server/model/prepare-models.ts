@@ -5,11 +5,13 @@ import { directionSchema, type Direction } from '~/modules/language';
 import { VOCABULARY_FILE } from '~/modules/translator/neural/model-files';
 import { buildDirectoryOnce } from '../resources/build-directory';
 import { fetchResource } from '../resources/fetch-resource';
-import { hashDirectory } from '../resources/hash-directory';
+import { hashSourceFiles } from '../resources/hash-source-files';
 import { runBuildScript } from '../resources/run-build-script';
 import type { ServerContext } from '../server-context';
 import { MODEL_RESOURCES, VOCABULARY_RESOURCE } from './model-resources';
 import { parseSentencePieceModel } from './sentencepiece-model';
+
+const BUILD_INPUTS = ['server/model', 'modules/translator/neural'];
 
 async function writeVocabulary(outputDirectory: string, context: ServerContext): Promise<void> {
     const file = gunzipSync(await readFile(await fetchResource(VOCABULARY_RESOURCE, context)));
@@ -27,5 +29,5 @@ export async function prepareModels(context: ServerContext): Promise<string> {
         await writeVocabulary(outputDirectory, context);
         await Promise.all(directionSchema.options.map(direction => writeModel(direction, outputDirectory, context)));
     }
-    return buildDirectoryOnce({ name: 'models', cacheKey: await hashDirectory(__dirname), writeFiles }, context);
+    return buildDirectoryOnce({ name: 'models', cacheKey: await hashSourceFiles(BUILD_INPUTS), writeFiles }, context);
 }
