@@ -40,7 +40,9 @@ function getClauseReplacement(match: Match, template: string, sentence: Tokenize
         tokens[index + step]?.clauseIndex === tokens[index].clauseIndex ? tokens[index + step] : undefined;
     const [before, after] = [getClauseNeighbor(match.firstIndex, -1), getClauseNeighbor(match.lastIndex, 1)];
     const { start, end } = getCharacterRange(match, sentence);
-    const text = renderTemplate(template, match.captures, grammar) + (before || after ? `, ${grammar.courtesyTranslation}` : '');
+    const translation = renderTemplate(template, match.captures, grammar);
+    const needsCourtesy = (before ?? after) !== undefined && !translation.includes(grammar.courtesyTranslation);
+    const text = needsCourtesy ? `${translation}, ${grammar.courtesyTranslation}` : translation;
     return { start: before?.start ?? start, end: after?.end ?? end, text, isTranslation: true };
 }
 

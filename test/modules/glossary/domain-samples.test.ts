@@ -33,6 +33,7 @@ const DOMAIN_SAMPLES = {
         signs: ['Pas geverfd', /^Wet paint$/],
         snacks: ['Een portie kibbeling, graag.', /kibbeling \(.*fish/],
         tax: ['Belastingdienst\n\nDe aanslag volgt in juni.', /tax (assessment|bill)/],
+        timeAndWeather: ['Morgen valt er natte sneeuw.', /sleet/],
         utilities: ['Waar zit de groepenkast?', /fuse box/],
         work: ['Ik heb een auto van de zaak.', /company car/],
     },

@@ -25,6 +25,7 @@ import shopping from './nl/shopping.json';
 import signs from './nl/signs.json';
 import snacks from './nl/snacks.json';
 import tax from './nl/tax.json';
+import timeAndWeather from './nl/time-and-weather.json';
 import utilities from './nl/utilities.json';
 import work from './nl/work.json';
 import topics from './topics/nl.json';
@@ -56,6 +57,7 @@ export const DUTCH_DATA: GlossaryData = {
         signs,
         snacks,
         tax,
+        timeAndWeather,
         utilities,
         work,
     },
