@@ -2,6 +2,7 @@ import type { TranslateRequest } from '~/modules/api/schemas/translate';
 import type { TranslateOptions } from '~/modules/api/translation-service';
 import { getDirection, type Language } from '~/modules/language';
 import { isSingleWord } from '~/modules/lexicon/single-word';
+import { alignSentences } from '~/modules/translate-session/align-sentences';
 import { matchesFormality } from '~/modules/translator/formality/detect-formality';
 import { createGlossary } from '~/modules/translator/glossary/glossary';
 import { translateText } from '~/modules/translator/translate-text';
@@ -58,9 +59,9 @@ function rejectWithoutModel(): Promise<never> {
     return Promise.reject(new Error('No neural model is available'));
 }
 
-function emitSingleSegment({ text }: TranslateRequest, result: string, { signal, onSegment }: TranslateOptions): void {
+function emitSegments(request: TranslateRequest, result: string, { signal, onSegment }: TranslateOptions): void {
     throwIfAborted(signal);
-    onSegment?.({ index: 0, count: 1, result, sourceStart: 0, sourceEnd: text.length });
+    alignSentences(request, result).forEach(segment => onSegment?.(segment));
 }
 
 /**
@@ -78,7 +79,7 @@ export async function translateOffline(
     const storedTranslation = isGlossaryEntry ? undefined : await findStoredTranslation({ ...request, text }, sources);
     if (storedTranslation !== undefined) {
         const result = request.text.replace(text, () => storedTranslation);
-        emitSingleSegment(request, result, options);
+        emitSegments(request, result, options);
         return { result, isApproximate: false };
     }
 
@@ -89,6 +90,6 @@ export async function translateOffline(
     }
 
     const result = await sources.lexicon.translateWordByWord(request);
-    emitSingleSegment(request, result, options);
+    emitSegments(request, result, options);
     return { result, isApproximate: true };
 }

@@ -110,12 +110,14 @@ describe('a stored translation', () => {
         expect((await translateOffline({ ...SENTENCE, text: `  ${SENTENCE.text}\n` }, sources)).result).toBe('  Prijs: $$ of $&.\n');
     });
 
-    test('is emitted as one segment', async () => {
+    test('is emitted sentence by sentence', async () => {
+        sources.lexicon.findSentencePair.mockResolvedValue(undefined);
+        sources.findEarlierResults.mockResolvedValue(['De giraf slaapt. De zebra eet.']);
         const onSegment = vi.fn();
 
-        await translateOffline(WORD, sources, { onSegment });
+        await translateOffline({ ...SENTENCE, text: 'The giraffe sleeps. The zebra eats.' }, sources, { onSegment });
 
-        expect(onSegment.mock.calls).toEqual([[{ index: 0, count: 1, result: 'woordenboek', sourceStart: 0, sourceEnd: 7 }]]);
+        expect(onSegment.mock.calls.map(([segment]) => segment.result)).toEqual(['De giraf slaapt.', ' De zebra eet.']);
     });
 
     test('is not returned after the request was cancelled', async () => {
