@@ -16,3 +16,8 @@ textarea {
 body [dir] {
     font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, system-ui, sans-serif;
 }
+
+/* expo-camera mirrors every webcam, which a phone's back camera does not. */
+video {
+    transform: none !important;
+}

@@ -17,9 +17,17 @@ export async function checkIsOnline(): Promise<boolean> {
     return isOnlineState(await NetInfo.refresh());
 }
 
-/** Calls `listener` with the current state and with each later one, which may be the same. Returns the function that unsubscribes. */
+/** Calls `listener` with the current state and at each change. Returns the function that unsubscribes. */
 export function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
-    return NetInfo.addEventListener(state => listener(isOnlineState(state)));
+    let wasOnline: boolean | undefined;
+    // NetInfo also calls its listeners for each `refresh`.
+    return NetInfo.addEventListener(state => {
+        const isOnline = isOnlineState(state);
+        if (isOnline !== wasOnline) {
+            wasOnline = isOnline;
+            listener(isOnline);
+        }
+    });
 }
 
 export const connectivityStore = createStore(() => ({ isOnline: true }));

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createHistoryRecorder } from '~/components/translate/history-recorder';
 import { clearHistory, historyCollection } from '~/db/repositories/history.repository';

@@ -12,7 +12,12 @@ export function emitNetworkState(isConnected: boolean | null) {
 
 export default {
     configure: () => undefined,
-    refresh: async () => ({ ...fakeNetwork }),
+    /** Like NetInfo, it calls the listeners even when the state is unchanged. */
+    async refresh() {
+        await Promise.resolve();
+        emitNetworkState(fakeNetwork.isConnected);
+        return { ...fakeNetwork };
+    },
     addEventListener(listener: Listener) {
         listeners.add(listener);
         listener({ ...fakeNetwork });

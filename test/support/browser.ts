@@ -6,6 +6,12 @@ import { describeRequiring } from './shared-data';
 
 export { findAccessibilityViolations, NEEDS_CHROMIUM, readRecords, setAirplaneMode } from './chromium';
 
+declare module 'vitest' {
+    interface ProvidedContext {
+        previewUrl: string;
+    }
+}
+
 /** Uses node:http, because `fetch` times out after five minutes, which a first export can exceed. */
 function waitForPreview() {
     return new Promise<void>((resolve, reject) => {

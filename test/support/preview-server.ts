@@ -6,26 +6,21 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import type { TestProject } from 'vitest/node';
 import { copyBrowserRuntime } from '~/scripts/copy-browser-runtime';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '~/scripts/expo-cli';
 import { PROJECT_DIRECTORY } from './test-paths';
 
-declare module 'vitest' {
-    interface ProvidedContext {
-        previewUrl: string;
-    }
-}
-
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev', 'dist', `test-${process.pid}`);
+const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
+const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist', `test-${process.pid}`);
 
 async function exportPreview() {
     copyBrowserRuntime();
     await promisify(execFile)(
         process.execPath,
-        [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify', '--output-dir', OUTPUT_DIRECTORY, 'dev'],
+        [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify', '--output-dir', OUTPUT_DIRECTORY],
         {
-            cwd: PROJECT_DIRECTORY,
+            // NativeWind evaluates the app config of the working directory, and the root's requires EXPO_PUBLIC_API_URL for an export.
+            cwd: PREVIEW_DIRECTORY,
             env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
         },
     );
@@ -62,11 +57,4 @@ export async function servePreview(): Promise<{ url: string; close(): Promise<vo
             await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
         },
     };
-}
-
-/** The global setup of vitest. */
-export default async function providePreview(project: TestProject) {
-    const preview = await servePreview();
-    project.provide('previewUrl', preview.url);
-    return preview.close;
 }
