@@ -50,7 +50,7 @@ function correctReflexivePronouns(dutchText: string, formality: Formality): stri
 export function convertFormality(dutchText: string, formality: Formality): string {
     const convertedText = replaceInContext(dutchText, OTHER_FORMS[formality], ({ groups: [word = ''], before, after }) => {
         const key = word.toLowerCase();
-        return matchLetterCase(word, key === 'je' ? getFormalFormOfJe(before, after) : REPLACEMENTS[formality][key]);
+        return matchLetterCase(word, key === 'je' ? getFormalFormOfJe(before, after) : (REPLACEMENTS[formality][key] ?? key));
     });
     return correctReflexivePronouns(correctVerbAgreement(convertedText, formality), formality);
 }

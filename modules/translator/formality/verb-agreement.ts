@@ -51,7 +51,9 @@ function getAgreeingVerb(verb: string, pronoun: string, before: string, after: s
     const opensQuestion = isQuestion && QUESTION_START.test(before);
     if (pronoun === 'u') {
         const isImperative = IMPERATIVE_STEMS.has(verb) && /(?:^|, )$/.test(before);
-        if (!isQuestion && (isImperative || ENDS_WITH_ELLIPTIC_SUBJECT.test(before))) {
+        // "wil" is also the third person: "De dokter wil u spreken".
+        const mayBeThirdPerson = verb === 'wil' && !opensQuestion;
+        if (mayBeThirdPerson || (!isQuestion && (isImperative || ENDS_WITH_ELLIPTIC_SUBJECT.test(before)))) {
             return undefined;
         }
         return FORMAL_VERBS.get(verb) ?? (opensQuestion && UNLISTED_STEM.test(verb) ? `${verb}t` : undefined);

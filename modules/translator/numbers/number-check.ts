@@ -46,8 +46,8 @@ function findDecadeSpellings(number: string, sourceText: string): string[] {
  * other clock and a shortened decade count as present.
  */
 export function findLostNumbers(sourceText: string, translation: string, source: Language): string[] {
-    const sourceNumbers = sourceText.match(NUMBER);
-    if (!sourceNumbers) {
+    const sourceNumbers: string[] = sourceText.match(NUMBER) ?? [];
+    if (sourceNumbers.length === 0) {
         return [];
     }
     const keys = new Set(translation.match(NUMBER)?.map(getComparisonKey));
@@ -59,11 +59,13 @@ export function findLostNumbers(sourceText: string, translation: string, source:
     const target = getOtherLanguage(source);
     const normalizedTranslation = rewriteClockTimes(translation, target).replace(/(\d) (?=\d{3}\b)/g, '$1');
     normalizedTranslation.match(NUMBER)?.forEach(number => keys.add(getComparisonKey(number)));
-    const sourceTimes: string[] = rewriteClockTimes(sourceText, source).match(/\d+:\d\d/g) ?? [];
+    const rewrittenNumbers: string[] = rewriteClockTimes(sourceText, source).match(NUMBER) ?? [];
+    const rewrittenTimes = rewrittenNumbers.filter(number => !sourceNumbers.includes(number));
+    const isPresent = (number: string): boolean =>
+        keys.has(getComparisonKey(number)) || isExpressedInWords(getComparisonKey(number), translation, target);
     return missingNumbers.filter(number => {
-        const times = sourceTimes.filter(time => time === number.replace('.', ':') || time.split(':').includes(number));
-        return ![number, ...times, ...findDecadeSpellings(number, sourceText)]
-            .map(getComparisonKey)
-            .some(key => keys.has(key) || isExpressedInWords(key, translation, target));
+        // The 9 of "half 9" is present when 8:30 is.
+        const isPartOfPresentTime = !rewrittenNumbers.includes(number) && rewrittenTimes.every(isPresent);
+        return !isPartOfPresentTime && ![number, ...findDecadeSpellings(number, sourceText)].some(isPresent);
     });
 }

@@ -43,7 +43,10 @@ export function correctSeparators(sourceText: string, translation: string, sourc
     }
     const expectedNumbers: string[] = convertSeparators(sourceText, source).match(NUMBER) ?? [];
     return translation.replace(NUMBER, number => {
-        const index = expectedNumbers.findIndex(expected => removeSeparators(expected) === removeSeparators(number));
+        const isPlainCopy = !HAS_SEPARATOR.test(number) && expectedNumbers.includes(number);
+        const index = expectedNumbers.findIndex(
+            expected => (isPlainCopy ? expected : removeSeparators(expected)) === removeSeparators(number),
+        );
         return index === -1 ? number : expectedNumbers.splice(index, 1)[0];
     });
 }

@@ -73,7 +73,7 @@ function measureParagraph(lines: Line[], language: Language): ParagraphLayout {
 
 /** Returns whether the break between `line` and `next` is a wrap. `reachesSentenceEnd` says whether `next` runs on to a sentence end. */
 function isWrap(line: Line, next: Line, reachesSentenceEnd: boolean, layout: ParagraphLayout): boolean {
-    if (next.marker || line.marker.startsWith('#') || line.quoteDepth !== next.quoteDepth || !hasLetters(line.content)) {
+    if (next.marker || line.marker.startsWith('#') || line.quoteDepth !== next.quoteDepth) {
         return false;
     }
     const { width, language } = layout;
@@ -81,7 +81,7 @@ function isWrap(line: Line, next: Line, reachesSentenceEnd: boolean, layout: Par
     if (HYPHENATED_END.test(lastWord)) {
         return hasLetters(next.content[0]);
     }
-    if (SALUTATION.test(line.content)) {
+    if (SALUTATION.test(line.content) || !hasLetters(line.content)) {
         return false;
     }
 

@@ -15,7 +15,7 @@ const OVERLONG_WORD = String.raw`[^\s,;]{64,}`;
 
 const ADDRESS_HINT = /[@#_`{]|\.[a-zA-Z]{2}|:\/|\d[\d ()-]{7}/;
 const ADDRESS = new RegExp(
-    String.raw`(?<![\p{L}\d]|\d[.,:/-])(?:${[URL, EMAIL_ADDRESS, DOMAIN_OR_FILE_NAME, HANDLE_OR_HASHTAG, SOURCE_CODE, IBAN, PHONE_NUMBER].join('|')})`,
+    String.raw`(?<![\p{L}\d]|\d[.,:/-])(?:${[URL, EMAIL_ADDRESS, DOMAIN_OR_FILE_NAME, HANDLE_OR_HASHTAG, SOURCE_CODE, IBAN, PHONE_NUMBER].join('|')})(?!\d)`,
     'gu',
 );
 const OVERLONG_WORDS = new RegExp(String.raw`(?<![^\s,;])${OVERLONG_WORD}`, 'g');
