@@ -72,9 +72,23 @@ export function CaptureView({ isFocused }: { isFocused: boolean }): ReactNode {
                         />
                     </>
                 )}
-                <View className="mt-2 w-full max-w-80 flex-row items-center justify-between px-2">
-                    <IconButton icon="images-outline" label={t('gallery')} shape="round" disabled={isBusy} onPress={importPhoto} />
-                    <ShutterButton isBusy={isBusy} disabled={!isCameraReady} onPress={takePhoto} />
+                <View className="mt-2 w-full max-w-80 flex-row items-center justify-between gap-3 px-2">
+                    {access.status === 'denied' ? (
+                        <Button
+                            icon="images-outline"
+                            label={t('gallery')}
+                            variant="neutral"
+                            size="xl"
+                            className="flex-1"
+                            isLoading={isBusy}
+                            onPress={importPhoto}
+                        />
+                    ) : (
+                        <>
+                            <IconButton icon="images-outline" label={t('gallery')} shape="round" disabled={isBusy} onPress={importPhoto} />
+                            <ShutterButton isBusy={isBusy} disabled={!isCameraReady} onPress={takePhoto} />
+                        </>
+                    )}
                     <View className="w-12">
                         {!documentJob && <RecentPhotoButton job={jobs.at(0)} onPress={() => setIsListOpen(true)} />}
                     </View>

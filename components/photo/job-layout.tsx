@@ -28,7 +28,7 @@ export function JobLayout({ job, header, mainAction, children }: JobLayoutProps)
     const { t } = useTranslation(['camera', 'common']);
     const imageJobs = useImageJobs();
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-    const translatedText = job.status === 'done' ? getTranslatedText(job) : '';
+    const translatedText = getTranslatedText(job);
 
     function swapDirection(): void {
         imageJobs.swapDirection(job.id).catch(ignoreWriteError);
@@ -52,8 +52,12 @@ export function JobLayout({ job, header, mainAction, children }: JobLayoutProps)
             {job.status !== 'failed' && (
                 <View className="-mt-8 px-gutter pb-2.5">
                     <FloatingBar>
-                        <CopyButton text={translatedText} disabled={!translatedText} shape="round" />
-                        <SpeakButton text={translatedText} lang={getOtherLanguage(job.sourceLang)} shape="round" />
+                        {job.status === 'done' && (
+                            <>
+                                <CopyButton text={translatedText} shape="round" />
+                                <SpeakButton text={translatedText} lang={getOtherLanguage(job.sourceLang)} shape="round" />
+                            </>
+                        )}
                         {mainAction}
                     </FloatingBar>
                 </View>

@@ -1,7 +1,7 @@
+import type { FastifyBaseLogger } from 'fastify';
 import type { OcrResponse } from '~/modules/api/schemas/ocr';
 import { createOverloadError } from '../http/http-error';
 import { RecognizerProcess, type RecognitionTask } from './recognizer-process';
-import { createInvalidImageError } from './validate-image';
 
 export interface OcrLimits {
     /** The number of images that may wait while one is recognized. */
@@ -27,6 +27,7 @@ export class OcrService {
     constructor(
         private readonly languageDirectory: string,
         private readonly limits: OcrLimits,
+        private readonly logger: FastifyBaseLogger,
     ) {}
 
     async recognizeImage(task: RecognitionTask, signal: AbortSignal): Promise<OcrResponse> {
@@ -71,13 +72,9 @@ export class OcrService {
 
     private async runTask(task: RecognitionTask): Promise<OcrResponse> {
         if (!this.recognizer?.isRunning) {
-            this.recognizer = new RecognizerProcess(this.languageDirectory);
+            this.recognizer = new RecognizerProcess(this.languageDirectory, this.logger);
         }
         this.scheduleStop(this.limits.taskTimeoutMs);
-        const result = await this.recognizer.runTask(task);
-        if (result === 'invalid_image') {
-            throw createInvalidImageError();
-        }
-        return result;
+        return this.recognizer.runTask(task);
     }
 }

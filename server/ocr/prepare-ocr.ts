@@ -11,7 +11,7 @@ export async function prepareOcr(context: ServerContext, limits: Partial<OcrLimi
         { name: 'ocr-languages', cacheKey: LANGUAGE_DATA_VERSION, writeFiles: unpackLanguageData },
         context,
     );
-    const service = new OcrService(languageDirectory, { ...DEFAULT_LIMITS, ...limits });
+    const service = new OcrService(languageDirectory, { ...DEFAULT_LIMITS, ...limits }, context.logger);
     context.shutdownSignal.addEventListener('abort', () => service.stopRecognizer());
     return service;
 }

@@ -19,7 +19,7 @@ async function runTask({ file, language }: RecognitionTask): Promise<Recognition
     return pyramid ? recognizeImage(pyramid, language, reader) : 'invalid_image';
 }
 
-process.on('message', async (task: RecognitionTask) => process.send?.(await runTask(task)));
+process.on('message', async (task: RecognitionTask) => process.send?.(await runTask(task).catch((error: Error) => error)));
 process.on('disconnect', () => process.exit());
 // A signal to the whole process group must not end a request in flight. The server stops this process when it has closed.
 process.on('SIGINT', () => undefined).on('SIGTERM', () => undefined);

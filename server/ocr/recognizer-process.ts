@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -5,13 +6,14 @@ import type { OcrResponse } from '~/modules/api/schemas/ocr';
 import type { Language } from '~/modules/language';
 import { HttpError } from '../http/http-error';
 import { TYPESCRIPT_EXEC_ARGV } from '../typescript-loader';
+import { createInvalidImageError } from './validate-image';
 
 export interface RecognitionTask {
     file: Uint8Array;
     language: Language;
 }
 
-export type RecognitionResult = OcrResponse | 'invalid_image';
+export type RecognitionResult = OcrResponse | Error | 'invalid_image';
 
 /**
  * The child process that recognizes one image at a time. A process, unlike a thread, returns all of its native and WebAssembly
@@ -21,14 +23,20 @@ export class RecognizerProcess {
     private readonly child: ChildProcess;
     private readonly lifetime = new AbortController();
 
-    constructor(languageDirectory: string) {
+    constructor(languageDirectory: string, logger: FastifyBaseLogger) {
         this.child = fork(path.join(__dirname, 'recognizer-main.ts'), [languageDirectory], {
             execArgv: TYPESCRIPT_EXEC_ARGV,
             serialization: 'advanced',
             // Tesseract's diagnostics may quote recognized text.
             stdio: 'ignore',
         });
-        this.child.on('exit', () => this.stop()).on('error', () => this.stop());
+        this.child.on('error', () => this.stop());
+        this.child.on('exit', (exitCode, signal) => {
+            if (this.isRunning) {
+                logger.warn({ exitCode, signal }, 'The text recognizer ended unexpectedly');
+            }
+            this.stop();
+        });
     }
 
     get isRunning(): boolean {
@@ -36,14 +44,19 @@ export class RecognizerProcess {
     }
 
     /** Rejects with a 503 when the process ends before it answers. */
-    async runTask(task: RecognitionTask): Promise<RecognitionResult> {
-        try {
-            this.child.send(task);
-            const [result] = await once(this.child, 'message', { signal: this.lifetime.signal });
-            return result;
-        } catch {
+    async runTask(task: RecognitionTask): Promise<OcrResponse> {
+        this.child.send(task);
+        const [result]: RecognitionResult[] = await once(this.child, 'message', { signal: this.lifetime.signal }).catch(() => {
             throw new HttpError(503, 'recognizer_stopped', 'Text recognition stopped before it finished the image');
+        });
+        if (result === 'invalid_image') {
+            throw createInvalidImageError();
         }
+        if (result instanceof Error) {
+            this.stop();
+            throw result;
+        }
+        return result;
     }
 
     stop(): void {

@@ -5,8 +5,8 @@ type Repair = [pattern: RegExp, replacement: string];
 /** Tesseract confuses "I" with "l", "1" and "|", which many fonts draw alike, and drops the space after a Dutch euro sign. */
 const LANGUAGE_REPAIRS: Record<Language, Repair[]> = {
     en: [
-        [/(?<=^|\s)[|l](?= \p{Ll}|['’](?:m|d|ll|ve)\b)/gu, 'I'],
-        [/(?<=^|[.!?] )1(?= (?:have|had|was|will|would|can|could|do|did|agree|hope|think|understand)\b)/g, 'I'],
+        [/(?<=^|\D )[|l](?= \p{Ll}|['’](?:m|d|ll|ve)\b)/gu, 'I'],
+        [/(?<=^|[.!?] )1(?= (?:have|had|was|will|would|could|do|did|agree|hope|think|understand)\b)/g, 'I'],
     ],
     nl: [
         [/(?<=^|\s)[|l]k\b/g, 'Ik'],

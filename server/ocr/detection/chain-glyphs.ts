@@ -1,4 +1,4 @@
-import { getHeight, getVerticalOverlap, mergeBounds, type Bounds, type TextFrame } from '../geometry';
+import { getHeight, getVerticalOverlap, getWidth, mergeBounds, type Bounds, type TextFrame } from '../geometry';
 import { getColorDifference, type Glyph } from './find-glyphs';
 
 export interface FramedGlyph extends Bounds {
@@ -60,7 +60,9 @@ function isNextLetter({ band, letters }: GlyphChain, candidate: FramedGlyph): bo
 }
 
 function isNextMark({ band }: GlyphChain, glyph: FramedGlyph): boolean {
-    return getHeight(glyph) < MIN_LETTER_HEIGHT * getHeight(band);
+    const maxMarkSize = MIN_LETTER_HEIGHT * getHeight(band);
+    const isComma = getWidth(glyph) < maxMarkSize && getHeight(glyph) < 2 * maxMarkSize;
+    return isComma || getHeight(glyph) < maxMarkSize;
 }
 
 function appendLetter(chain: GlyphChain, letter: FramedGlyph): void {

@@ -7,6 +7,7 @@ import { groupParagraphs } from './group-paragraphs';
 import { formatParagraphText } from './paragraph-text';
 import { sortInReadingOrder } from './reading-order';
 import { createRows } from './rows';
+import { measureTiltedBox } from './tilted-box';
 
 /** Arranges `lines` into paragraphs in reading order. */
 export function buildBlocks(lines: RecognizedLine[], image: GrayImage, language: Language): TextBlock[] {
