@@ -11,7 +11,7 @@ export interface WordMatch {
     isClear: boolean;
 }
 
-/** Prefers the row with the accents of `text`, and otherwise takes the most frequent row that differs from it only by accents. */
+/** Prefers the row with the accents of `text`, then one with other accents ("Eén" is "één"), then the most frequent. */
 export function findWordInShard(shard: WordShard, text: string): WordMatch | undefined {
     const spelling = normalizeSpelling(text);
     const key = foldText(spelling);
@@ -20,7 +20,8 @@ export function findWordInShard(shard: WordShard, text: string): WordMatch | und
         return undefined;
     }
     const exactRow = rows.find(([, , , , details]) => (details?.spelling ?? key) === spelling);
-    const [, entryIndexes, glosses, , details] = exactRow ?? rows[0];
+    const accentedRow = spelling === key ? undefined : rows.find(([, , , , details]) => details?.spelling);
+    const [, entryIndexes, glosses, , details] = exactRow ?? accentedRow ?? rows[0];
     return { entries: entryIndexes.map(index => shard.entries[index]), glosses, isClear: details?.isClear ?? false };
 }
 

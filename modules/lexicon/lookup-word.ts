@@ -1,8 +1,8 @@
-import type { DictionaryEntry, Sense } from '~/modules/api/schemas/dictionary';
+import type { DictionaryEntry, PartOfSpeech, Sense } from '~/modules/api/schemas/dictionary';
 import type { Language } from '~/modules/language';
 import { findWord } from './find-word';
-import type { EntryRow, GrammarRow } from './lexicon-format';
-import { normalizeSpelling } from './lookup-keys';
+import type { EntryRow, Gloss, GrammarRow } from './lexicon-format';
+import { getWordKey, normalizeSpelling } from './lookup-keys';
 import type { ShardReader } from './shard-reader';
 import { joinCompoundGlosses, splitCompound } from './split-compound';
 import { summarizeEntry } from './suggestions';
@@ -15,7 +15,19 @@ function decodeGrammar([article, plural, past, participle]: GrammarRow): Pick<Se
     return { ...(article ? { article } : {}), ...(forms.length > 0 ? { forms: Object.fromEntries(forms) } : {}) };
 }
 
-export function decodeEntry([headword, ipa, grammar, senseRows]: EntryRow, lang: Language): DictionaryEntry {
+/** A headword's row has the forms of both its noun and its verb. The entry shows those of its first sense. */
+function selectGrammar([article, plural, past, participle]: GrammarRow, partOfSpeech: PartOfSpeech): GrammarRow {
+    return partOfSpeech === 'verb' ? [article, '', past, participle] : [article, partOfSpeech === 'noun' ? plural : ''];
+}
+
+/** Puts the senses first that an inflected form can have: "booked" shows the verb "book" before the noun. */
+function prioritizeSenses([headword, ipa, grammar, senses]: EntryRow, glosses: Gloss[]): EntryRow {
+    const partsOfSpeech = glosses.map(([, partOfSpeech]) => partOfSpeech);
+    const preferredSenses = senses.filter(([, partOfSpeech, , , labels]) => partsOfSpeech.includes(partOfSpeech) && !labels?.register);
+    return [headword, ipa, grammar, [...new Set([...preferredSenses, ...senses])]];
+}
+
+function decodeEntry([headword, ipa, grammar, senseRows]: EntryRow, lang: Language): DictionaryEntry {
     const senses = senseRows.map(([translation, partOfSpeech, senseGrammar, examples, labels]) => ({
         id: [lang, headword, partOfSpeech, translation].join(':'),
         translation,
@@ -24,7 +36,13 @@ export function decodeEntry([headword, ipa, grammar, senseRows]: EntryRow, lang:
         ...decodeGrammar(senseGrammar),
         ...labels,
     }));
-    return { headword, lang, senses, ...decodeGrammar(grammar), ...(ipa ? { ipa: `/${ipa}/` } : {}) };
+    return {
+        headword,
+        lang,
+        senses,
+        ...decodeGrammar(selectGrammar(grammar, senses[0].partOfSpeech)),
+        ...(ipa ? { ipa: `/${ipa}/` } : {}),
+    };
 }
 
 async function lookupCompound(reader: ShardReader, word: string): Promise<DictionaryEntry | undefined> {
@@ -34,9 +52,10 @@ async function lookupCompound(reader: ShardReader, word: string): Promise<Dictio
     }
     const [translation, partOfSpeech] = joinCompoundGlosses(parts);
     // A compound has the gender of its last constituent.
-    const [, , agreement] = parts[parts.length - 1].gloss;
+    const [head, , [article]] = parts[parts.length - 1].entry;
+    const isSingularNoun = partOfSpeech === 'noun' && word.endsWith(head);
     return {
-        ...decodeEntry([word, '', [agreement?.article], [[translation, partOfSpeech, [], []]]], 'nl'),
+        ...decodeEntry([word, '', isSingularNoun ? [article] : [], [[translation, partOfSpeech, [], []]]], 'nl'),
         parts: parts.map(({ entry: [headword], gloss: [text] }) => ({ word: headword, translation: text })),
     };
 }
@@ -49,5 +68,9 @@ export async function lookupWord(reader: ShardReader, word: string, lang: Langua
         return lang === 'nl' ? lookupCompound(reader, bareWord) : undefined;
     }
     const [entry, ...otherEntries] = match.entries;
-    return { ...decodeEntry(entry, lang), ...(otherEntries.length > 0 ? { otherReadings: otherEntries.map(summarizeEntry) } : {}) };
+    const isInflected = getWordKey(entry[0]) !== getWordKey(bareWord);
+    return {
+        ...decodeEntry(isInflected ? prioritizeSenses(entry, match.glosses) : entry, lang),
+        ...(otherEntries.length > 0 ? { otherReadings: otherEntries.map(summarizeEntry) } : {}),
+    };
 }

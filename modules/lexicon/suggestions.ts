@@ -5,6 +5,8 @@ import { getWordKey } from './lookup-keys';
 import type { ShardReader } from './shard-reader';
 
 const MAX_SUGGESTION_COUNT = 8;
+/** A shorter prefix is probably the start of a word, even when it is a rare word itself: "hui". */
+const MIN_WHOLE_WORD_LENGTH = 4;
 const SUMMARY_SENSE_COUNT = 2;
 
 export interface SuggestionCandidate {
@@ -20,7 +22,7 @@ export function summarizeEntry([headword, , , senses]: EntryRow): Suggestion {
 
 /** Returns the entry for `prefix` itself, which may be an inflected form, and then the most frequent headwords. */
 export function rankSuggestions(candidates: SuggestionCandidate[], prefix: string): Suggestion[] {
-    const exactMatches = candidates.filter(({ key }) => key === prefix);
+    const exactMatches = candidates.filter(({ key }) => key === prefix && key.length >= MIN_WHOLE_WORD_LENGTH);
     const completions = candidates
         .filter(({ suggestionScore }) => suggestionScore > 0)
         .sort((left, right) => right.suggestionScore - left.suggestionScore || left.key.length - right.key.length);

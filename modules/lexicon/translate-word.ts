@@ -9,10 +9,16 @@ import { isSingleWord } from './single-word';
 /** The marks of a handle, hashtag, path or file extension, which is not a word to translate. */
 const IDENTIFIER_PREFIX = /[@#/\\_.]$/;
 
+/** "US" and "WHO" are not "us" and "who". */
+const POSSIBLE_ACRONYM = /^[A-Z]{2,3}$/;
+
 /** Translates an uninflected word whose first sense is clearly the common one. Any other word needs the model. */
 export async function translateWord(reader: ShardReader, { text, source, formality }: TranslateRequest): Promise<string | undefined> {
     const { leading, content, trailing } = splitPunctuation(text);
-    const match = isSingleWord(text) && !IDENTIFIER_PREFIX.test(leading) ? await findWord(reader, content, source) : undefined;
+    const match =
+        isSingleWord(text) && !IDENTIFIER_PREFIX.test(leading) && !POSSIBLE_ACRONYM.test(content)
+            ? await findWord(reader, content, source)
+            : undefined;
     if (!match?.isClear) {
         return undefined;
     }

@@ -16,7 +16,10 @@ import type { HttpApp } from '../http/http-app';
 export type TranslateWithModel = (word: string, lang: Language, signal: AbortSignal) => Promise<string | undefined>;
 
 /** Replaces the senses of `entry` with the model's translation. A compound keeps its parts, article and part of speech. */
-function applyMachineTranslation(entry: DictionaryEntry, translation: string): DictionaryEntry {
+function applyMachineTranslation(entry: DictionaryEntry, output: string): DictionaryEntry {
+    // The model writes a lone compound as a product title: "bicycle Keychain".
+    const isCommonNoun = entry.parts?.every(part => part.translation === part.translation.toLowerCase());
+    const translation = isCommonNoun ? output.toLowerCase() : output;
     const partOfSpeech = entry.senses[0]?.partOfSpeech ?? null;
     const sense = { id: `${entry.lang}:${entry.headword}:model`, translation, partOfSpeech, examples: [] };
     return { ...entry, senses: [sense], isMachineTranslated: true };

@@ -13,6 +13,9 @@ export interface GlossedUnit extends Unit {
 
 const NOMINAL_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'numeral'];
 
+/** After these, "to" is a preposition: "go to work". */
+const MOTION_VERB = /^(?:go|goes|went|gone|c[oa]mes?|walk(?:s|ed)?|dr[io]ves?|get|way|back|welcome)$/;
+
 function findGloss(unit: Unit, partsOfSpeech: PartOfSpeech[]): Gloss | undefined {
     return unit.glosses.find(([, partOfSpeech]) => partsOfSpeech.includes(partOfSpeech));
 }
@@ -21,16 +24,32 @@ function startsNounPhrase(unit: Unit | undefined): boolean {
     return unit?.separator === ' ' && unit.glosses.length > 0 && findGloss(unit, NOMINAL_PARTS_OF_SPEECH) === unit.glosses[0];
 }
 
-function chooseByContext(unit: Unit, previous: GlossedUnit | undefined, next: Unit | undefined, lang: Language): Gloss | undefined {
-    const neighbor = unit.separator === ' ' ? previous : undefined;
+function startsWithDeterminer(unit: Unit | undefined): boolean {
+    return unit?.separator === ' ' && ['determiner', 'numeral'].includes(unit.glosses[0]?.[1]);
+}
+
+function chooseByContext(unit: Unit, preceding: GlossedUnit[], next: Unit | undefined, lang: Language): Gloss | undefined {
+    const neighbor = unit.separator === ' ' ? preceding.at(-1) : undefined;
     const context = neighbor?.gloss?.[1] === 'determiner' ? 'nominal' : detectWordContext(neighbor?.spelling ?? '', lang);
-    return (
-        (context === 'verbal' ? findGloss(unit, ['verb', 'adverb']) : undefined) ??
-        (startsNounPhrase(next) ? findGloss(unit, ['determiner']) : undefined) ??
-        (context === 'nominal' ? findGloss(unit, [...NOMINAL_PARTS_OF_SPEECH, 'pronoun', 'determiner']) : undefined) ??
-        unit.glosses.find(([, partOfSpeech]) => partOfSpeech !== 'name') ??
-        unit.glosses[0]
+    const followsInfinitiveMarker =
+        lang === 'en'
+            ? neighbor?.spelling === 'to' && !MOTION_VERB.test(preceding.at(-2)?.spelling ?? '')
+            : neighbor?.spelling === 'te' && unit.source.endsWith('n');
+    const preferences: [isApplicable: boolean, partsOfSpeech: PartOfSpeech[]][] = [
+        [context === 'verbal', ['verb', 'adverb']],
+        [
+            lang === 'nl' && next?.separator === ' ' && /^(?:ik|jij|hij|we|wij)$/.test(next.source),
+            ['verb', 'adverb', 'conjunction', 'pronoun'],
+        ],
+        [followsInfinitiveMarker, ['verb', 'determiner', 'pronoun']],
+        [startsNounPhrase(next) && neighbor?.gloss?.[1] !== 'noun', ['determiner']],
+        [context === 'nominal', [...NOMINAL_PARTS_OF_SPEECH, 'pronoun', 'determiner']],
+        [startsWithDeterminer(next), ['preposition', 'verb', 'conjunction', 'pronoun']],
+    ];
+    const preferredGlosses = preferences.map(([isApplicable, partsOfSpeech]) =>
+        isApplicable ? findGloss(unit, partsOfSpeech) : undefined,
     );
+    return preferredGlosses.find(Boolean) ?? unit.glosses.find(([, partOfSpeech]) => partOfSpeech !== 'name') ?? unit.glosses[0];
 }
 
 /** Chooses each unit's part of speech from its neighbors. A capitalized word inside a sentence is a name, and gets only a name's gloss. */
@@ -40,7 +59,7 @@ export function chooseGlosses(units: Unit[], lang: Language): GlossedUnit[] {
     for (const [index, unit] of units.entries()) {
         const isCapitalized = getInitialCase(unit.source) === 'upper';
         const isName = isCapitalized && (unit.glosses[0]?.[1] === 'name' || (index > 0 && !isHeading && !unit.hasCapital));
-        const gloss = isName ? findGloss(unit, ['name']) : chooseByContext(unit, glossedUnits[index - 1], units[index + 1], lang);
+        const gloss = isName ? findGloss(unit, ['name']) : chooseByContext(unit, glossedUnits, units[index + 1], lang);
         glossedUnits.push({ ...unit, spelling: normalizeSpelling(unit.source), gloss });
     }
     return glossedUnits;

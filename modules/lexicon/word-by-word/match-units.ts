@@ -1,5 +1,6 @@
 import type { Language } from '~/modules/language';
-import type { GlossaryPiece } from '~/modules/translator/glossary/glossary';
+
+import { getInitialCase } from '~/modules/translator/letter-case';
 import { findWord, findWordInShard } from '../find-word';
 import type { Gloss, WordShard } from '../lexicon-format';
 import { findWords, getWordKey } from '../lookup-keys';
@@ -7,8 +8,9 @@ import type { ShardReader } from '../shard-reader';
 import { joinCompoundGlosses, splitCompound } from '../split-compound';
 
 const MAX_PHRASE_WORD_COUNT = 6;
+const MAX_NAME_LENGTH = 9;
 
-/** A word or phrase of the source. It stays as it is when it has neither `fixedTranslation` nor `glosses`. */
+/** A word or phrase of the source. It stays as it is when `glosses` is empty. */
 export interface Unit {
     /** The spaces and punctuation between the previous unit and this one. */
     separator: string;
@@ -16,7 +18,6 @@ export interface Unit {
     glosses: Gloss[];
     /** Whether the dictionary writes the word with a capital, as it does "Monday". */
     hasCapital?: boolean;
-    fixedTranslation?: string;
 }
 
 /** Words that only spaces separate. */
@@ -55,7 +56,9 @@ async function glossUnknownWord(reader: ShardReader, word: string, lang: Languag
     if (lang === 'en') {
         return (await findWord(reader, word.replace(/['’]s$/, ''), lang))?.glosses ?? [];
     }
-    const parts = await splitCompound(reader, word);
+    // Splitting reads many shards, so it is skipped for a code, and for a capitalized word that is short enough to be a name.
+    const mayBeCompound = !/\d/.test(word) && (getInitialCase(word) === 'lower' || word.length > MAX_NAME_LENGTH);
+    const parts = mayBeCompound ? await splitCompound(reader, word) : undefined;
     return parts ? [joinCompoundGlosses(parts)] : [];
 }
 
@@ -79,29 +82,16 @@ async function matchNextUnit(reader: ShardReader, words: string[], lang: Languag
 }
 
 /** Splits a sentence into units, the longest phrase first. `trailing` is the text after the last unit. */
-export async function matchUnits(
-    reader: ShardReader,
-    pieces: GlossaryPiece[],
-    lang: Language,
-): Promise<{ units: Unit[]; trailing: string }> {
+export async function matchUnits(reader: ShardReader, sentence: string, lang: Language): Promise<{ units: Unit[]; trailing: string }> {
+    const { runs, trailing } = splitIntoRuns(sentence);
     const units: Unit[] = [];
-    let pendingSeparator = '';
-    for (const piece of pieces) {
-        if (piece.translation !== undefined) {
-            units.push({ separator: pendingSeparator, source: piece.text, glosses: [], fixedTranslation: piece.translation });
-            pendingSeparator = '';
-            continue;
+    for (let { separator, words } of runs) {
+        while (words.length > 0) {
+            const [match, remainingWords] = await matchNextUnit(reader, words, lang);
+            units.push({ ...match, separator });
+            separator = ' ';
+            words = remainingWords;
         }
-        const { runs, trailing } = splitIntoRuns(pendingSeparator + piece.text);
-        for (let { separator, words } of runs) {
-            while (words.length > 0) {
-                const [match, remainingWords] = await matchNextUnit(reader, words, lang);
-                units.push({ ...match, separator });
-                separator = ' ';
-                words = remainingWords;
-            }
-        }
-        pendingSeparator = trailing;
     }
-    return { units, trailing: pendingSeparator };
+    return { units, trailing };
 }

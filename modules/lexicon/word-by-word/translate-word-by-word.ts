@@ -1,34 +1,44 @@
 import type { TranslateRequest } from '~/modules/api/schemas/translate';
-import { createGlossary, type GlossaryPiece } from '~/modules/translator/glossary/glossary';
-import { matchLetterCase } from '~/modules/translator/letter-case';
-import { segmentText } from '~/modules/translator/segmentation/segment-text';
+import type { Language } from '~/modules/language';
+import { translateText } from '~/modules/translator/translate-text';
 import { findSentencePair } from '../sentence-pairs';
 import type { ShardReader } from '../shard-reader';
+import { adjustSyntax } from './adjust-syntax';
 import { applyAgreement } from './apply-agreement';
 import { chooseGlosses } from './choose-glosses';
 import { matchUnits } from './match-units';
 
-async function translatePieces(reader: ShardReader, pieces: GlossaryPiece[], { text, source }: TranslateRequest): Promise<string> {
-    const { units, trailing } = await matchUnits(reader, pieces, source);
-    const glossedUnits = chooseGlosses(units, source);
-    const parts = glossedUnits.map(
-        (unit, index) => unit.separator + (unit.fixedTranslation ?? applyAgreement(glossedUnits, index, source) ?? unit.source),
-    );
-    return matchLetterCase(text, parts.join('') + trailing);
+/** The period of "Mr." and the apostrophe of "'s avonds" belong to their word, and must not stay behind as punctuation. */
+const WORD_INTERNAL_MARKS: Record<Language, RegExp> = { en: /\b(Mrs?|Ms)\./g, nl: /(^| )['’](?=s (?:ochtend|middag|avond|nacht)s\b)/gi };
+
+async function glossSentence(reader: ShardReader, request: TranslateRequest): Promise<string> {
+    const storedTranslation = await findSentencePair(reader, request);
+    if (storedTranslation) {
+        return storedTranslation;
+    }
+    const { text, source } = request;
+    const { units, trailing } = await matchUnits(reader, text.replace(WORD_INTERNAL_MARKS[source], '$1'), source);
+    const glossedUnits = adjustSyntax(chooseGlosses(units, source), source, trailing.includes('?'));
+    const parts = glossedUnits.map((unit, index) => {
+        const translation = applyAgreement(glossedUnits, index, source) ?? unit.source;
+        return translation ? unit.separator + translation : unit.separator.trimEnd();
+    });
+    return parts.join('').trimStart() + trailing;
 }
 
-/** Translates approximately, in the source's word order. Layout, punctuation and unknown words are kept. */
-export async function translateWordByWord(reader: ShardReader, request: TranslateRequest): Promise<string> {
-    const { gaps, sentences } = segmentText(request.text, request.source);
-    const glossary = createGlossary(request.text, request.source);
-    let result = gaps[0];
-    for (const [index, { text }] of sentences.entries()) {
-        const sentenceRequest = { ...request, text };
-        const translation =
-            glossary.findTranslation(text) ??
-            (await findSentencePair(reader, sentenceRequest)) ??
-            (await translatePieces(reader, glossary.rewriteSentence(text), sentenceRequest));
-        result += translation + gaps[index + 1];
-    }
-    return result;
+/**
+ * Translates approximately, in the source's word order. The dictionary takes the model's place in the text pipeline, which takes care
+ * of layout, letter case, names, addresses, numbers, clock times, glossary terms and the form of address.
+ */
+export function translateWordByWord(reader: ShardReader, request: TranslateRequest): Promise<string> {
+    let previousSentence = Promise.resolve('');
+    return translateText(request, async ({ text, targetPrefix }) => {
+        // Only a model can continue a prefix. After an empty answer, the pipeline asks again without it.
+        if (targetPrefix) {
+            return '';
+        }
+        // Concurrent sentences would evict each other's shards from the cache.
+        previousSentence = previousSentence.then(() => glossSentence(reader, { ...request, text }));
+        return previousSentence;
+    });
 }

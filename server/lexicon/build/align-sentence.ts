@@ -1,26 +1,15 @@
-import type { Language } from '~/modules/language';
 import { findWords } from '~/modules/lexicon/lookup-keys';
-import { detectWordContext } from '~/modules/lexicon/word-context';
-import type { ByLanguage, Link, Reading, ReadingIndex, SentencePair } from './build-types';
+import type { ByLanguage, Link, SentencePair } from './build-types';
 import { groupBy, sortByScore } from './collections';
-
-const MAX_PHRASE_WORD_COUNT = 4;
-
-/** A reading of some of a sentence's words. */
-export interface Span {
-    spelling: string;
-    reading: Reading;
-    wordIndexes: number[];
-    /** 1 when the preceding word announces the reading's part of speech, -1 when it announces another, and otherwise 0. */
-    contextFit: number;
-}
+import type { FindSpans, Span } from './find-spans';
+import { getWordClass } from './link-properties';
 
 export interface WordMatch {
     link: Link;
     spans: ByLanguage<Span>;
     /** How well context and inflection support the match. Below 0, they contradict it. */
     fit: number;
-    /** Whether the same words match as another part of speech, with as good a fit. */
+    /** Whether the same words match as another word class, with as good a fit. */
     isAmbiguous?: boolean;
 }
 
@@ -32,39 +21,12 @@ export interface Alignment {
     coverage: number;
 }
 
-function getContextFit({ lexeme }: Reading, previousWord: string, lang: Language): number {
-    const context = detectWordContext(previousWord, lang);
-    if (!context || !['noun', 'adjective', 'verb'].includes(lexeme.partOfSpeech)) {
-        return 0;
-    }
-    return (lexeme.partOfSpeech === 'verb') === (context === 'verbal') ? 1 : -1;
+function splitWords(sentence: string): string[] {
+    return findWords(sentence.toLowerCase()).map(word => word.text);
 }
 
-function findSpans(words: string[], index: ReadingIndex, lang: Language): Span[] {
-    const spans: Span[] = [];
-    function addSpans(spelling: string, wordIndexes: number[], readings: Reading[] = []): void {
-        for (const reading of readings) {
-            spans.push({ spelling, reading, wordIndexes, contextFit: getContextFit(reading, words[wordIndexes[0] - 1] ?? '', lang) });
-        }
-    }
-    const isVerb = (reading: Reading): boolean => reading.lexeme.partOfSpeech === 'verb';
-
-    for (const [start, word] of words.entries()) {
-        addSpans(word, [start], index.get(word));
-        const wordIndexes = [start];
-        let phrase = word;
-        for (let end = start + 1; end < Math.min(words.length, start + MAX_PHRASE_WORD_COUNT); end++) {
-            phrase += ` ${words[end]}`;
-            wordIndexes.push(end);
-            addSpans(phrase, [...wordIndexes], index.get(phrase));
-        }
-        // A verb can be separated from its particle: "bel me op", "pick it up".
-        for (let end = start + 2; end < words.length && index.get(word)?.some(isVerb); end++) {
-            const verb = `${word} ${words[end]}`;
-            addSpans(verb, [start, end], index.get(verb)?.filter(isVerb));
-        }
-    }
-    return spans;
+function findOwner(owners: Map<number, WordMatch>, span: Span): WordMatch | undefined {
+    return owners.get(span.wordIndexes.find(index => owners.has(index)) ?? -1);
 }
 
 function createMatch(link: Link, en: Span, nl: Span): WordMatch {
@@ -78,10 +40,9 @@ function scoreMatch({ link, spans, fit }: WordMatch): number {
 }
 
 /** Finds the words of a sentence pair that the dictionary links, by competitive linking: each word is in at most one match. */
-export function alignSentence(pair: SentencePair, indexes: ByLanguage<ReadingIndex>): Alignment {
-    const splitWords = (sentence: string): string[] => findWords(sentence.toLowerCase()).map(word => word.text);
+export function alignSentence(pair: SentencePair, spanFinders: ByLanguage<FindSpans>): Alignment {
     const words = { en: splitWords(pair.en), nl: splitWords(pair.nl) };
-    const spans = { en: findSpans(words.en, indexes.en, 'en'), nl: findSpans(words.nl, indexes.nl, 'nl') };
+    const spans = { en: spanFinders.en(words.en), nl: spanFinders.nl(words.nl) };
     const englishSpans = groupBy(spans.en, span => span.reading.lexeme);
     const candidates: WordMatch[] = [];
     for (const dutchSpan of spans.nl) {
@@ -93,15 +54,14 @@ export function alignSentence(pair: SentencePair, indexes: ByLanguage<ReadingInd
     const owners: ByLanguage<Map<number, WordMatch>> = { en: new Map(), nl: new Map() };
     const matches: WordMatch[] = [];
     for (const candidate of sortByScore(candidates, scoreMatch)) {
-        const findOwner = (lang: Language): WordMatch | undefined =>
-            candidate.spans[lang].wordIndexes.map(index => owners[lang].get(index)).find(Boolean);
-        const [englishOwner, dutchOwner] = [findOwner('en'), findOwner('nl')];
+        const englishOwner = findOwner(owners.en, candidate.spans.en);
+        const dutchOwner = findOwner(owners.nl, candidate.spans.nl);
         if (!englishOwner && !dutchOwner) {
             matches.push(candidate);
             candidate.spans.en.wordIndexes.forEach(index => owners.en.set(index, candidate));
             candidate.spans.nl.wordIndexes.forEach(index => owners.nl.set(index, candidate));
         } else if (englishOwner && englishOwner === dutchOwner && englishOwner.fit === candidate.fit) {
-            englishOwner.isAmbiguous ||= englishOwner.link.partOfSpeech !== candidate.link.partOfSpeech;
+            englishOwner.isAmbiguous ||= getWordClass(englishOwner.link) !== getWordClass(candidate.link);
         }
     }
     return { words, spans, matches, coverage: (owners.en.size + owners.nl.size) / (words.en.length + words.nl.length) };

@@ -42,8 +42,8 @@ export interface WordForm {
     lemma: string;
     partOfSpeech: PartOfSpeech;
     inflection: Inflection;
-    /** Set where homographs differ in their forms: "het pad, paden" and "de pad, padden". */
-    article?: Article;
+    /** Tells apart lemmas that differ only in their forms: the article of a Dutch one (pad), or the translation of an English one (lie). */
+    homograph?: string;
 }
 
 export type SentencePair = ByLanguage<string>;
@@ -58,7 +58,7 @@ export interface Lexeme {
 }
 
 /** A word pair with its lexemes, and with its evidence from the corpus. */
-export interface Link extends WordPair {
+export interface Link extends Omit<WordPair, 'article'> {
     lexemes: ByLanguage<Lexeme>;
     /** The number of corpus sentences in which the two lexemes translate each other. */
     matchCount: number;

@@ -1,14 +1,23 @@
+import type { Article } from '~/modules/api/schemas/dictionary';
 import { getOtherLanguage, type Language } from '~/modules/language';
 import type { EntryRow, GrammarRow, SenseRow } from '~/modules/lexicon/lexicon-format';
-import type { Lexeme, Link, SentencePair } from './build-types';
+import type { Frequencies, Link, Paradigm, SentencePair } from './build-types';
 
 /** The first senses get two examples, and the others one. */
 const MAIN_SENSE_COUNT = 2;
 const MAX_SHARED_WORD_RATIO = 0.5;
 
-function encodeGrammar({ article, paradigm }: Pick<Lexeme, 'article' | 'paradigm'>): GrammarRow {
+function encodeGrammar(article: Article | undefined, paradigm: Paradigm): GrammarRow {
     const row: GrammarRow = [article ?? '', paradigm.plural ?? '', paradigm.past ?? '', paradigm.participle ?? ''];
     return row.slice(0, row.findLastIndex(Boolean) + 1) as GrammarRow;
+}
+
+/** The rules give every English noun a plural. It is shown only where the core or the frequency list attests it: not for "aviation". */
+function getShownForms({ lexemes, coreRanks }: Link, lang: Language, englishFrequencies: Frequencies): Paradigm {
+    const { paradigm } = lexemes[lang];
+    const isCountableInCore = coreRanks && lexemes.nl.paradigm.plural;
+    const isUnattested = lang === 'en' && paradigm.plural?.split(' ').some(word => !englishFrequencies.has(word.toLowerCase()));
+    return isUnattested && !isCountableInCore ? {} : paradigm;
 }
 
 function areSimilar(left: string, right: string): boolean {
@@ -23,13 +32,14 @@ function chooseExamples(link: Link, senseIndex: number): SentencePair[] {
 }
 
 /** `senses` is ranked and not empty. */
-export function encodeEntry(senses: Link[], lang: Language, ipa: Map<string, string>): EntryRow {
+export function encodeEntry(senses: Link[], lang: Language, ipa: Map<string, string>, englishFrequencies: Frequencies): EntryRow {
     const target = getOtherLanguage(lang);
     const headword = senses[0].lexemes[lang];
     const senseRows = senses.map((link, index): SenseRow => {
         const { article } = link.lexemes[lang];
         const examples = chooseExamples(link, index).map((pair): [string, string] => [pair[lang], pair[target]]);
-        const row: SenseRow = [link.lemmas[target], link.partOfSpeech, encodeGrammar(link.lexemes[target]), examples];
+        const grammar = encodeGrammar(link.lexemes[target].article, getShownForms(link, target, englishFrequencies));
+        const row: SenseRow = [link.lemmas[target], link.partOfSpeech, grammar, examples];
         const labels = { headwordArticle: article === headword.article ? undefined : article, register: link.register };
         if (labels.headwordArticle || labels.register) {
             row.push(labels);
@@ -39,5 +49,8 @@ export function encodeEntry(senses: Link[], lang: Language, ipa: Map<string, str
     // A word that is first something else has the article of its noun only when that noun is common: "weer", "het weer".
     const article = headword.article ?? senses.find(link => link.partOfSpeech === 'noun' && link.coreRanks)?.lexemes[lang].article;
     const transcription = ipa.get(headword.lemma) ?? ipa.get(headword.lemma.toLowerCase()) ?? '';
-    return [headword.lemma, transcription, encodeGrammar({ article, paradigm: headword.paradigm }), senseRows];
+    const [nounForms, verbForms] = ['noun', 'verb']
+        .map(partOfSpeech => senses.find(link => link.partOfSpeech === partOfSpeech))
+        .map(link => link && getShownForms(link, lang, englishFrequencies));
+    return [headword.lemma, transcription, encodeGrammar(article, { ...verbForms, plural: nounForms?.plural }), senseRows];
 }

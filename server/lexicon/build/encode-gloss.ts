@@ -20,11 +20,13 @@ function getPersonForms({ lemma, paradigm }: Lexeme, inflection: Inflection, lan
 
 function getAgreement({ lexeme, inflection }: Reading, link: Link, target: Language): Agreement {
     const translation = link.lexemes[target];
+    // Person forms are the largest part of a gloss, so only the verbs in use get them.
+    const isCommonVerb = lexeme.partOfSpeech === 'verb' && (link.coreRanks || link.matchCount > 0);
     const isAlsoParticiple = inflection === 'past' && lexeme.paradigm.past === lexeme.paradigm.participle;
     return {
-        article: inflection === 'plural' ? undefined : link.lexemes.nl.article,
+        article: inflection === 'plural' ? undefined : translation.article,
         attributive: inflection === 'base' ? translation.paradigm.attributive : undefined,
-        persons: lexeme.partOfSpeech === 'verb' ? getPersonForms(translation, inflection, target) : undefined,
+        persons: isCommonVerb ? getPersonForms(translation, inflection, target) : undefined,
         participle: isAlsoParticiple ? translation.paradigm.participle : undefined,
     };
 }
@@ -33,8 +35,9 @@ function getAgreement({ lexeme, inflection }: Reading, link: Link, target: Langu
 export function encodeGloss(reading: Reading, link: Link, lang: Language): Gloss {
     const target = getOtherLanguage(lang);
     const { lemma, paradigm, partOfSpeech } = link.lexemes[target];
-    // Dutch has no progressive, so an English -ing form becomes the infinitive.
-    const form = reading.inflection === 'presentParticiple' && target === 'nl' ? lemma : paradigm[reading.inflection];
+    // Dutch has no progressive, and "are" without "you" is a plural. The infinitive serves for both.
+    const isInfinitive = lang === 'en' && ['presentParticiple', 'secondPerson'].includes(reading.inflection);
+    const form = isInfinitive ? lemma : paradigm[reading.inflection];
     const text = form || (reading.inflection === 'pastPlural' && paradigm.past) || lemma;
     const agreement = getAgreement(reading, link, target);
     return Object.values(agreement).some(Boolean) ? [text, partOfSpeech, agreement] : [text, partOfSpeech];

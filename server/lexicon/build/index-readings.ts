@@ -8,6 +8,12 @@ import { listForms } from './morphology/paradigm';
 /** Inflections that the rules make for every word, although most words do not use them. */
 const RARE_INFLECTIONS: Inflection[] = ['comparative', 'superlative'];
 
+const SPELLING_VARIANTS: [RegExp, string][] = [
+    [/(?<=...[iy])z(?=e|ing|ation)/, 's'],
+    [/(?<=...[iy])s(?=e|ing|ation)/, 'z'],
+    [/(?<=...)our/, 'or'],
+];
+
 function addReading(index: ReadingIndex, form: string, lexeme: Lexeme, inflection: Inflection): void {
     const spelling = normalizeSpelling(form);
     if (spelling && !index.get(spelling)?.some(reading => reading.lexeme === lexeme)) {
@@ -16,11 +22,10 @@ function addReading(index: ReadingIndex, form: string, lexeme: Lexeme, inflectio
 }
 
 function addParadigm(index: ReadingIndex, lexeme: Lexeme, lang: Language, frequencies: Frequencies): void {
-    const isCore = lexeme.links.some(link => link.coreRanks);
     for (const [inflection, form] of listForms(lexeme.paradigm)) {
         const secondSpelling = lang === 'nl' ? getSecondSpelling(lexeme.lemma, inflection, form) : undefined;
         for (const spelling of secondSpelling ? [form, secondSpelling] : [form]) {
-            if (isCore || !RARE_INFLECTIONS.includes(inflection) || frequencies.has(spelling)) {
+            if (!RARE_INFLECTIONS.includes(inflection) || frequencies.size === 0 || frequencies.has(spelling)) {
                 addReading(index, spelling, lexeme, inflection);
             }
         }
@@ -28,6 +33,14 @@ function addParadigm(index: ReadingIndex, lexeme: Lexeme, lang: Language, freque
         if (lang === 'nl' && /participle/i.test(inflection) && frequencies.has(declinedParticiple)) {
             addReading(index, declinedParticiple, lexeme, inflection);
         }
+    }
+}
+
+/** Adds the American or British spelling of a word that the sources have only in the other one. */
+function addEnglishSpellingVariants(index: ReadingIndex, frequencies: Frequencies): void {
+    for (const word of [...frequencies.keys()].filter(spelling => !index.has(spelling))) {
+        const readings = SPELLING_VARIANTS.flatMap(([pattern, replacement]) => index.get(word.replace(pattern, replacement)) ?? []);
+        readings.forEach(({ lexeme, inflection }) => addReading(index, word, lexeme, inflection === 'base' ? 'variant' : inflection));
     }
 }
 
@@ -48,5 +61,8 @@ export function indexReadings(lexemes: Lexeme[], listedForms: WordForm[], lang: 
     listedLexemes.forEach(lexeme => addParadigm(index, lexeme, lang, frequencies));
     const unresolvedForms = listedForms.filter(form => !addListedForm(index, form, ['base']));
     unresolvedForms.forEach(form => addListedForm(index, form, ['variant', 'diminutive']));
+    if (lang === 'en') {
+        addEnglishSpellingVariants(index, frequencies);
+    }
     return index;
 }

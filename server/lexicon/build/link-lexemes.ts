@@ -1,10 +1,10 @@
 import type { Article } from '~/modules/api/schemas/dictionary';
 import type { Language } from '~/modules/language';
-import type { ByLanguage, Lexeme, Link, WordPair } from './build-types';
+import type { ByLanguage, Lexeme, Link, WordForm, WordPair } from './build-types';
 import { dedupeBy } from './collections';
 import { buildDutchParadigm } from './morphology/dutch-morphology';
 import { buildEnglishParadigm } from './morphology/english-morphology';
-import type { FindKnownForms } from './morphology/paradigm';
+import { indexKnownForms } from './morphology/paradigm';
 
 const MIN_HEAD_LENGTH = 4;
 const COMMON_GENDER_SUFFIX = /...(?:ing|heid|teit|tie|aar|ster|ist|erij)$/;
@@ -28,7 +28,9 @@ function inferArticle(lemma: string, articles: Map<string, Article | undefined>)
 }
 
 /** Creates the lexemes of both languages, connected by one link for each of `pairs`. */
-export function linkLexemes(pairs: WordPair[], findKnownForms: ByLanguage<FindKnownForms>): ByLanguage<Lexeme[]> {
+export function linkLexemes(pairs: WordPair[], knownForms: ByLanguage<WordForm[]>): ByLanguage<Lexeme[]> {
+    const findKnownForms = { en: indexKnownForms(knownForms.en), nl: indexKnownForms(knownForms.nl) };
+    const englishHomographs = knownForms.en.filter(form => form.homograph);
     const pairsWithArticle = dedupeBy(
         pairs.filter(pair => pair.article),
         pair => pair.lemmas.nl,
@@ -36,19 +38,14 @@ export function linkLexemes(pairs: WordPair[], findKnownForms: ByLanguage<FindKn
     const articles = new Map(pairsWithArticle.map(pair => [pair.lemmas.nl, pair.article]));
     const lexemes: ByLanguage<Map<string, Lexeme>> = { en: new Map(), nl: new Map() };
 
-    function getLexeme({ lemmas, partOfSpeech }: WordPair, lang: Language, article?: Article): Lexeme {
+    function getLexeme({ lemmas, partOfSpeech }: WordPair, lang: Language, homograph?: string, article?: Article): Lexeme {
         const lemma = lemmas[lang];
-        const key = `${lemma}\t${partOfSpeech}\t${article}`;
+        const key = `${lemma}\t${partOfSpeech}\t${homograph}`;
         let lexeme = lexemes[lang].get(key);
         if (!lexeme) {
             const buildParadigm = lang === 'en' ? buildEnglishParadigm : buildDutchParadigm;
-            lexeme = {
-                lemma,
-                partOfSpeech,
-                article,
-                paradigm: buildParadigm(lemma, partOfSpeech, findKnownForms[lang], article),
-                links: [],
-            };
+            const paradigm = buildParadigm(lemma, partOfSpeech, (word, wordClass) => findKnownForms[lang](word, wordClass, homograph));
+            lexeme = { lemma, partOfSpeech, article, paradigm, links: [] };
             lexemes[lang].set(key, lexeme);
         }
         return lexeme;
@@ -56,12 +53,12 @@ export function linkLexemes(pairs: WordPair[], findKnownForms: ByLanguage<FindKn
 
     for (const pair of pairs) {
         const article = pair.partOfSpeech === 'noun' ? (pair.article ?? inferArticle(pair.lemmas.nl, articles)) : undefined;
-        const link: Link = {
-            ...pair,
-            lexemes: { en: getLexeme(pair, 'en'), nl: getLexeme(pair, 'nl', article) },
-            matchCount: 0,
-            examples: [],
-        };
+        const { lemmas, partOfSpeech, weights, coreRanks, register } = pair;
+        const homograph = englishHomographs.find(
+            form => lemmas.en.split(' ')[0] === form.lemma && lemmas.nl.endsWith(form.homograph ?? ''),
+        )?.homograph;
+        const linkedLexemes = { en: getLexeme(pair, 'en', homograph), nl: getLexeme(pair, 'nl', article, article) };
+        const link: Link = { lemmas, partOfSpeech, weights, coreRanks, register, lexemes: linkedLexemes, matchCount: 0, examples: [] };
         link.lexemes.en.links.push(link);
         link.lexemes.nl.links.push(link);
     }

@@ -1,28 +1,44 @@
 import { getOtherLanguage, type Language } from '~/modules/language';
 import { foldText } from '~/utils/fold-text';
-import type { Frequencies, Link } from './build-types';
-import { dedupeBy, sortByScore } from './collections';
+import type { ByLanguage, Frequencies, Link } from './build-types';
+import { dedupeBy, sortByScore, sumBy } from './collections';
+import { getWordClass } from './link-properties';
 
-const MAX_SENSE_COUNT = 10;
-/** After this many senses, one needs MIN_FURTHER_SENSE_SCORE. */
+const MAX_SENSE_COUNT = 8;
+/** After this many senses, one needs MIN_EVIDENCE. */
 const UNCONDITIONAL_SENSE_COUNT = 2;
-const MIN_FURTHER_SENSE_SCORE = 1.6;
+const MIN_EVIDENCE = 1.6;
+/** A common word has many marginal senses, so each sense also needs this share of the best one's evidence, up to AMPLE_EVIDENCE. */
+const MIN_EVIDENCE_SHARE = 0.3;
+const AMPLE_EVIDENCE: ByLanguage<number> = { en: 3.4, nl: 2.9 };
+const RARE_WORD_PENALTY = 0.5;
 const CORE_SCORE = 1000;
 const CORE_RANK_STEP = 50;
+
 const REGISTER_PENALTIES = { informal: 1.5, vulgar: 50, archaic: 100 };
 
 /** Combines the support of the dictionaries, the matches in the corpus, and how common the translation is. */
 function scoreEvidence(link: Link, lang: Language, targetFrequencies: Frequencies): number {
-    const translation = link.lemmas[getOtherLanguage(lang)].toLowerCase();
-    const logFrequency = Math.min(Math.log10(targetFrequencies.get(translation) ?? 1), 4.5);
+    const target = getOtherLanguage(lang);
+    const { lemma, links } = link.lexemes[target];
+    // A frequent word is a rare translation when this is a marginal sense of it: "tante" for "woman".
+    const senseShare = (link.matchCount + 1) / (sumBy(links, other => other.matchCount) + 1);
+    const frequency = targetFrequencies.get(lemma.toLowerCase()) ?? 0;
+    const logFrequency = Math.min(Math.log10(1 + senseShare ** 1.5 * frequency), 4.5);
+    const isRare = frequency === 0 && !lemma.includes(' ');
     // Dutch entries list their senses by importance. English ones are in alphabetical order, so frequency has to decide more.
-    return link.weights[lang] + 1.5 * Math.log2(1 + link.matchCount) + (lang === 'en' ? 0.45 : 0.25) * logFrequency;
+    return (
+        link.weights[lang] +
+        1.5 * Math.log2(1 + link.matchCount) +
+        (lang === 'en' ? 0.6 : 0.35) * logFrequency -
+        (isRare ? RARE_WORD_PENALTY : 0)
+    );
 }
 
-function scoreSense(link: Link, lang: Language, targetFrequencies: Frequencies): number {
+function scoreSense(link: Link, lang: Language, evidence: number): number {
     const coreRank = link.coreRanks?.[lang];
     const coreScore = coreRank === undefined ? 0 : CORE_SCORE - CORE_RANK_STEP * coreRank;
-    return coreScore + scoreEvidence(link, lang, targetFrequencies) - (link.register ? REGISTER_PENALTIES[link.register] : 0);
+    return coreScore + evidence - (link.register ? REGISTER_PENALTIES[link.register] : 0);
 }
 
 /** Is equal for spellings of one word: "colour" and "color", "e-mail" and "email". */
@@ -39,24 +55,26 @@ function getVariantKey(translation: string, lang: Language): string {
         .replace(/ll/, 'l');
 }
 
-/** Nouns and verbs have their own grammar. The sources disagree about the other parts of speech, so those merge. */
 function getDuplicateKey(link: Link, target: Language): string {
-    const wordClass = link.partOfSpeech === 'noun' || link.partOfSpeech === 'verb' ? link.partOfSpeech : 'other';
-    return `${wordClass} ${getVariantKey(link.lemmas[target], target)}`;
+    return `${getWordClass(link)} ${getVariantKey(link.lemmas[target], target)}`;
 }
 
 /** Returns the senses of a headword in `lang`: the most common first, without duplicates, and archaic ones last. */
 export function rankSenses(links: Link[], lang: Language, targetFrequencies: Frequencies): Link[] {
-    const rankedLinks = sortByScore(
-        links.filter(link => link.weights[lang] > 0),
-        link => scoreSense(link, lang, targetFrequencies),
-    );
-    return dedupeBy(rankedLinks, link => getDuplicateKey(link, getOtherLanguage(lang)))
+    const listedLinks = links.filter(link => link.weights[lang] > 0);
+    if (listedLinks.length === 1) {
+        return listedLinks;
+    }
+    const candidates = listedLinks.map(link => ({ link, evidence: scoreEvidence(link, lang, targetFrequencies) }));
+    const relativeMinimum = Math.min(MIN_EVIDENCE_SHARE * Math.max(...candidates.map(({ evidence }) => evidence)), AMPLE_EVIDENCE[lang]);
+    const rankedCandidates = sortByScore(candidates, ({ link, evidence }) => scoreSense(link, lang, evidence));
+    return dedupeBy(rankedCandidates, ({ link }) => getDuplicateKey(link, getOtherLanguage(lang)))
         .filter(
-            (link, index) =>
-                index < UNCONDITIONAL_SENSE_COUNT ||
+            ({ link, evidence }, index) =>
+                index === 0 ||
                 link.coreRanks ||
-                scoreEvidence(link, lang, targetFrequencies) >= MIN_FURTHER_SENSE_SCORE,
+                (evidence >= relativeMinimum && (evidence >= MIN_EVIDENCE || index < UNCONDITIONAL_SENSE_COUNT)),
         )
-        .slice(0, MAX_SENSE_COUNT);
+        .slice(0, MAX_SENSE_COUNT)
+        .map(({ link }) => link);
 }

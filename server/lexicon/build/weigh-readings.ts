@@ -1,3 +1,4 @@
+import type { Language } from '~/modules/language';
 import type { Frequencies, Lexeme, Reading, ReadingIndex } from './build-types';
 import { sortByScore, sumBy } from './collections';
 
@@ -15,32 +16,41 @@ export interface WeightedReading extends Reading {
     share: number;
 }
 
+function getInitialFrequency({ links }: Lexeme, lang: Language): number {
+    const bestCoreRank = Math.min(...links.map(link => link.coreRanks?.[lang] ?? Infinity));
+    return BASE_FREQUENCY + CORE_FREQUENCY / (1 + bestCoreRank);
+}
+
 /** Estimates how common each lexeme is from its matches in the corpus and from the spellings that it shares with no other lexeme. */
-export function estimateLexemeFrequencies(index: ReadingIndex, frequencies: Frequencies): Map<Lexeme, number> {
+export function estimateLexemeFrequencies(index: ReadingIndex, lang: Language, frequencies: Frequencies): Map<Lexeme, number> {
     const estimates = new Map<Lexeme, number>();
     for (const [spelling, readings] of index) {
         const exclusiveFrequency = readings.length === 1 ? (frequencies.get(spelling) ?? 0) : 0;
         for (const { lexeme, matchCount } of readings) {
-            const estimate = estimates.get(lexeme) ?? (lexeme.links.some(link => link.coreRanks) ? CORE_FREQUENCY : BASE_FREQUENCY);
+            const estimate = estimates.get(lexeme) ?? getInitialFrequency(lexeme, lang);
             estimates.set(lexeme, estimate + exclusiveFrequency + FREQUENCY_PER_MATCH * matchCount);
         }
     }
     return estimates;
 }
 
-/** Returns the readings of one spelling, the most probable first. */
-export function weighReadings(readings: Reading[], lexemeFrequencies: Map<Lexeme, number>): WeightedReading[] {
-    const getPrior = ({ lexeme, inflection }: Reading): number =>
+function getPrior({ lexeme, inflection }: Reading, lexemeFrequencies: Map<Lexeme, number>): number {
+    const isMarked = lexeme.partOfSpeech === 'name' || lexeme.links.every(link => link.register === 'archaic');
+    return (
         (lexemeFrequencies.get(lexeme) ?? BASE_FREQUENCY) *
         (inflection === 'base' ? 1 : INFLECTED_FORM_SHARE) *
-        (lexeme.links.every(link => link.register === 'archaic' || link.partOfSpeech === 'name') ? MARKED_LEXEME_SHARE : 1);
-    const totalPrior = sumBy(readings, getPrior);
-    const totalCount = sumBy(readings, reading => reading.matchCount) + PRIOR_MATCH_COUNT;
-    return sortByScore(
-        readings.map(reading => ({
-            ...reading,
-            share: (reading.matchCount + (PRIOR_MATCH_COUNT * getPrior(reading)) / totalPrior) / totalCount,
-        })),
-        reading => reading.share,
+        (isMarked ? MARKED_LEXEME_SHARE : 1)
     );
+}
+
+/** Returns the readings of one spelling, the most probable first. */
+export function weighReadings(readings: Reading[], lexemeFrequencies: Map<Lexeme, number>): WeightedReading[] {
+    const priors = readings.map(reading => getPrior(reading, lexemeFrequencies));
+    const totalPrior = sumBy(priors, Number);
+    const totalCount = sumBy(readings, reading => reading.matchCount) + PRIOR_MATCH_COUNT;
+    const weightedReadings = readings.map(({ lexeme, inflection, matchCount }, index) => {
+        const share = (matchCount + (PRIOR_MATCH_COUNT * priors[index]) / totalPrior) / totalCount;
+        return { lexeme, inflection, matchCount, share };
+    });
+    return sortByScore(weightedReadings, reading => reading.share);
 }

@@ -4,10 +4,10 @@ import { languageSchema, type Language } from '~/modules/language';
 import { getShardFile, LEXICON_INDEX_FILE, type LexiconIndex, type TableName } from '~/modules/lexicon/lexicon-format';
 import { analyzeCorpus } from './analyze-corpus';
 import type { ByLanguage, Inflection, ReadingIndex, WordPair } from './build-types';
+import { deriveAdverbs } from './derive-adverbs';
 import { indexReadings } from './index-readings';
 import { linkLexemes } from './link-lexemes';
 import { mergePairs } from './merge-pairs';
-import { indexKnownForms } from './morphology/paradigm';
 import { buildSentenceRows } from './sentence-rows';
 import { shardSentences, shardWords, type ShardedTable } from './shard-tables';
 import { readCore, type Core } from './sources/core';
@@ -27,10 +27,11 @@ function labelVulgarPair(pair: WordPair, { vulgarWords }: Core): WordPair {
 }
 
 function buildReadingIndexes(core: Core, sources: DownloadedSources): ByLanguage<ReadingIndex> {
-    const pairs = mergePairs([core.pairs, sources.pairs.nl, sources.pairs.en]).map(pair => labelVulgarPair(pair, core));
+    const listedPairs = mergePairs([core.pairs, sources.pairs.nl, sources.pairs.en]).map(pair => labelVulgarPair(pair, core));
+    const pairs = [...listedPairs, ...deriveAdverbs(listedPairs, sources.frequencies.en)];
     const lexemes = linkLexemes(pairs, {
-        en: indexKnownForms(core.forms.en),
-        nl: indexKnownForms([...core.forms.nl, ...sources.forms.nl.filter(form => PRINCIPAL_PARTS.includes(form.inflection))]),
+        en: core.forms.en,
+        nl: [...core.forms.nl, ...sources.forms.nl.filter(form => PRINCIPAL_PARTS.includes(form.inflection))],
     });
     return mapLanguages(lang => indexReadings(lexemes[lang], sources.forms[lang], lang, sources.frequencies[lang]));
 }
@@ -41,9 +42,10 @@ export function writeLexicon(outputDirectory: string, sourceDirectory?: string):
     const sources = sourceDirectory ? readDownloadedSources(sourceDirectory) : NO_SOURCES;
     const { frequencies } = sources;
     const indexes = buildReadingIndexes(core, sources);
-    const corpus = analyzeCorpus([...core.phrases, ...sources.sentences], indexes, frequencies, core.vulgarWords);
+    const corpus = analyzeCorpus([...core.phrases, ...sources.sentences], indexes, core.vulgarWords);
+    const ipa = { en: new Map([...sources.ipa.en, ...core.englishIpa]), nl: sources.ipa.nl };
     const records = mapLanguages(lang =>
-        buildWordRecords({ lang, index: indexes[lang], ipa: sources.ipa[lang], frequencies, occurrences: corpus.occurrences[lang] }),
+        buildWordRecords({ lang, index: indexes[lang], ipa: ipa[lang], frequencies, occurrences: corpus.occurrences[lang] }),
     );
 
     function writeTable(table: TableName, { firstKeys, shards }: ShardedTable): string[] {

@@ -1,13 +1,14 @@
-import type { Article, PartOfSpeech } from '~/modules/api/schemas/dictionary';
+import type { PartOfSpeech } from '~/modules/api/schemas/dictionary';
 import type { Inflection, Paradigm } from '../build-types';
 import { mapForms, type FindKnownForms } from './paradigm';
 
 const REFLEXIVE_PRONOUNS: Paradigm = { firstPerson: 'me', secondPerson: 'je' };
+const AUXILIARIES = ['laten', 'gaan', 'doen', 'leren', 'blijven', 'komen', 'kunnen', 'willen'];
 const NON_FINITE_INFLECTIONS: Inflection[] = ['participle', 'presentParticiple'];
 
 /** Returns the stem as spelled before a vowel: groot → grot, dik → dikk, lief → liev. */
 function openSyllable(stem: string): string {
-    const voicedStem = stem.replace(/(?<=[aeiou]{2}|ij|[lr])f$/, 'v').replace(/(?<=[aeiou]{2}|ij)s$/, 'z');
+    const voicedStem = stem.replace(/(?<=[aeiïou]{2}|ij|[lr])f$/, 'v').replace(/(?<=[aeiou]{2}|ij)s$/, 'z');
     if (/(aa|ee|oo|uu)[^aeiouw]$/.test(voicedStem)) {
         return voicedStem.slice(0, -2) + voicedStem.slice(-1);
     }
@@ -62,14 +63,15 @@ function conjugateVerb(infinitive: string, findKnownForms: FindKnownForms): Para
     const baseForms = conjugateSimpleVerb(baseVerb, { ...(stem && { firstPerson: stem }), ...findKnownForms(baseVerb, 'verb'), past });
     return {
         ...mapForms({ ...baseForms, presentPlural: baseVerb }, form => `${form} ${particle}`),
-        participle: knownForms.participle,
+        participle: knownForms.participle ?? (baseForms.participle && particle + baseForms.participle),
         presentParticiple: `${infinitive}d`,
     };
 }
 
 /** In a main clause the finite verb precedes its complement: "nodig hebben" gives "heeft nodig" and "nodig gehad". */
 function conjugateVerbPhrase(words: string[], findKnownForms: FindKnownForms): Paradigm {
-    const verb = words.findLast(word => findKnownForms(word, 'verb').past);
+    const verbs = words.filter(word => findKnownForms(word, 'verb').past);
+    const verb = AUXILIARIES.includes(verbs[0]) ? verbs[0] : verbs.at(-1);
     if (!verb) {
         return {};
     }
@@ -96,12 +98,15 @@ function declineAdjective(lemma: string, knownForms: Paradigm): Paradigm {
     };
 }
 
-export function buildDutchParadigm(lemma: string, partOfSpeech: PartOfSpeech, findKnownForms: FindKnownForms, article?: Article): Paradigm {
+export function buildDutchParadigm(lemma: string, partOfSpeech: PartOfSpeech, findKnownForms: FindKnownForms): Paradigm {
     if (partOfSpeech === 'verb') {
         return lemma.includes(' ') ? conjugateVerbPhrase(lemma.split(' '), findKnownForms) : conjugateVerb(lemma, findKnownForms);
     }
-    const knownForms = findKnownForms(lemma, partOfSpeech, article);
-    return partOfSpeech === 'adjective' ? declineAdjective(lemma, knownForms) : knownForms;
+    const knownForms = findKnownForms(lemma, partOfSpeech);
+    if (partOfSpeech === 'adjective') {
+        return declineAdjective(lemma, knownForms);
+    }
+    return partOfSpeech === 'noun' ? { plural: knownForms.plural } : {};
 }
 
 /** Returns the second spelling that some forms have: "grotere" for "groter", and "opbelt" in a subordinate clause for "belt op". */

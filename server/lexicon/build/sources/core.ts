@@ -18,6 +18,7 @@ export interface Core {
     pairs: WordPair[];
     /** An empty `form` says that the lemma lacks that inflection. */
     forms: ByLanguage<WordForm[]>;
+    englishIpa: Map<string, string>;
     phrases: SentencePair[];
     vulgarWords: ByLanguage<Set<string>>;
 }
@@ -33,13 +34,13 @@ export function readCoreDirectory(name: string): string[][] {
         .flatMap(file => readTable(path.join(directory, file)));
 }
 
-function parseForms(lemma: string, partOfSpeech: PartOfSpeech, cell: string | undefined, article?: Article): WordForm[] {
+function parseForms(lemma: string, partOfSpeech: PartOfSpeech, cell: string | undefined, homograph?: string): WordForm[] {
     return splitList(cell).map((form, index) => {
         const inflection = FORM_COLUMNS[partOfSpeech]?.[index];
         if (!inflection) {
             throw new Error(`The core has too many forms for the ${partOfSpeech} "${lemma}": ${cell}`);
         }
-        return { form: form === '-' ? '' : form, lemma, partOfSpeech, inflection, article };
+        return { form: form === '-' ? '' : form, lemma, partOfSpeech, inflection, homograph };
     });
 }
 
@@ -78,8 +79,8 @@ function applySenseOrder(pairs: WordPair[], lang: Language): WordPair[] {
 }
 
 function readIrregularForms(lang: Language): WordForm[] {
-    return readTable(path.join(CORE_DIRECTORY, `irregular-forms-${lang}.tsv`)).flatMap(([partOfSpeech, lemma, cell]) =>
-        parseForms(lemma, partOfSpeechSchema.parse(partOfSpeech), cell),
+    return readTable(path.join(CORE_DIRECTORY, `irregular-forms-${lang}.tsv`)).flatMap(([partOfSpeech, lemma, cell, homograph]) =>
+        parseForms(lemma, partOfSpeechSchema.parse(partOfSpeech), cell, homograph),
     );
 }
 
@@ -90,6 +91,7 @@ export function readCore(): Core {
     return {
         pairs: applySenseOrder(applySenseOrder(pairs, 'en'), 'nl'),
         forms: { en: readIrregularForms('en'), nl: [...readIrregularForms('nl'), ...words.flatMap(word => word.forms)] },
+        englishIpa: new Map(readTable(path.join(CORE_DIRECTORY, 'pronunciations-en.tsv')).map(([word, ipa]) => [word, ipa])),
         phrases: readCoreDirectory('phrases').flatMap(([en, ...variants]) => variants.map(nl => ({ en, nl }))),
         vulgarWords: { en: new Set(vulgarWords.get('en')), nl: new Set(vulgarWords.get('nl')) },
     };

@@ -8,6 +8,7 @@ import { parseDutchEntry, type WiktionaryEntry } from './dutch-wiktionary';
 import { chooseEnglishIpa } from './english-ipa';
 import { parseEnglishRow } from './english-wiktionary';
 import { parseTable, readTable } from './read-table';
+import { correctDutchLemmas, limitEnglishHeadwords } from './reconcile-extracts';
 
 export interface DownloadedSources {
     /** The pairs of the Wiktionary extract whose headwords are in each language. */
@@ -58,12 +59,16 @@ function readDutchWiktionary(directory: string): { pairs: WordPair[]; forms: Wor
     return { pairs: entries.flatMap(entry => entry.pairs), forms, ipa };
 }
 
-function readEnglishWiktionary(filePath: string): { pairs: WordPair[]; forms: WordForm[] } {
+function readEnglishWiktionary(filePath: string): { pairs: WordPair[]; forms: WordForm[]; headwords: Set<string> } {
     const rows = readTable(filePath).flatMap(([line]) => parseEnglishRow(line) ?? []);
     const pairs = rows.flatMap(row => row.pairs);
     // For a headword with translations of its own, a link names a synonym of one sense, and not another spelling.
-    const translatedHeadwords = new Set(pairs.map(pair => pair.lemmas.en));
-    return { pairs, forms: rows.filter(row => !translatedHeadwords.has(row.headword)).flatMap(row => row.reference ?? []) };
+    const translatedHeadwords = new Set(pairs.map(pair => pair.lemmas.en.toLowerCase()));
+    return {
+        pairs,
+        forms: rows.filter(row => !translatedHeadwords.has(row.headword.toLowerCase())).flatMap(row => row.reference ?? []),
+        headwords: new Set(rows.map(row => row.headword)),
+    };
 }
 
 function readDutchForms(filePath: string): WordForm[] {
@@ -92,18 +97,26 @@ function readTatoeba(filePath: string): SentencePair[] {
     return parseTable(strFromU8(unzipSync(readFileSync(filePath))['nld.txt'])).map(([en, nl]) => ({ en, nl }));
 }
 
+/** A name that is the same in both languages needs an entry only when people are likely to look it up. */
+function isObscureName({ partOfSpeech, lemmas }: WordPair, frequencies: ByLanguage<Frequencies>): boolean {
+    const name = lemmas.nl.toLowerCase();
+    return partOfSpeech === 'name' && lemmas.en === lemmas.nl && !frequencies.nl.has(name) && !frequencies.en.has(name);
+}
+
 export function readDownloadedSources(directory: string): DownloadedSources {
     const getPath = (name: keyof typeof SOURCES): string => path.join(directory, SOURCES[name].file);
     const dutch = readDutchWiktionary(directory);
     const english = readEnglishWiktionary(getPath('englishWiktionary'));
+    const frequencies = { en: readFrequencies(getPath('englishFrequencies')), nl: readFrequencies(getPath('dutchFrequencies')) };
+    const dutchPairs = dutch.pairs.filter(pair => !isObscureName(pair, frequencies));
     return {
-        pairs: { en: english.pairs, nl: dutch.pairs },
+        pairs: { en: correctDutchLemmas(english.pairs, dutchPairs, dutch.forms), nl: limitEnglishHeadwords(dutchPairs, english.headwords) },
         forms: {
             en: [...readEnglishForms(getPath('englishForms')), ...english.forms],
             nl: [...dutch.forms, ...readDutchForms(getPath('dutchForms'))],
         },
         ipa: { en: chooseEnglishIpa(readTable(getPath('englishIpa'))), nl: dutch.ipa },
-        frequencies: { en: readFrequencies(getPath('englishFrequencies')), nl: readFrequencies(getPath('dutchFrequencies')) },
+        frequencies,
         sentences: readTatoeba(getPath('tatoeba')),
     };
 }

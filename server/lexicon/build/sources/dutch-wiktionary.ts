@@ -36,8 +36,8 @@ const PARTS_OF_SPEECH = new Map<string, PartOfSpeech>([
 
 /** A definition that refers to another lemma, with an optional translation: "plural of huis", "synonym of fiets (“bicycle”)". */
 const CROSS_REFERENCE =
-    /^((?:[\w/-]+ )*?(?:inflection|plural|singular|diminutive|participle|subjunctive|indicative|imperative|degree|form|spelling|synonym|partitive|attributive|masculine|abbreviation|equivalent|misspelling|clipping|initialism|acronym|contraction|ellipsis|eggcorn|indicative\/subjunctive)) of ([^(:;,\n]+)(?:\(“([^”]+)”)?/i;
-const IGNORED_REFERENCE = /(?<!\/)subjunctive|dative|genitive|accusative|eggcorn|obsolete|archaic|dialect|pronunciation|pronominal/;
+    /^((?:[\w/()-]+ )*?(?:inflection|plural|singular|diminutive|participle|subjunctive|indicative|imperative|degree|form|spelling|synonym|partitive|attributive|masculine|abbreviation|equivalent|misspelling|clipping|initialism|acronym|contraction|ellipsis|eggcorn|predicative|indicative\/subjunctive|short)) (?:of|for) ([^(:;,\n]+)(?:\(“([^”]+)”)?/i;
+const IGNORED_REFERENCE = /(?<!\/)subjunctive|gij|dative|genitive|accusative|eggcorn|obsolete|archaic|dialect|pronunciation|pronominal/;
 const REFERENCE_INFLECTIONS: [RegExp, Inflection][] = [
     [/past participle/, 'participle'],
     [/present participle/, 'presentParticiple'],
@@ -46,6 +46,7 @@ const REFERENCE_INFLECTIONS: [RegExp, Inflection][] = [
     [/-person/, 'thirdPerson'],
     [/comparative/, 'comparative'],
     [/superlative/, 'superlative'],
+    [/imperative|present/, 'thirdPerson'],
     [/plural/, 'plural'],
     [/diminutive/, 'diminutive'],
 ];
@@ -61,7 +62,7 @@ const LISTED_FORMS = new Map<string, [PartOfSpeech, Inflection]>([
 ]);
 const UNTRANSLATED_NAME = /given name|surname|\b(?:city|town|municipality|province|island|river)\b/;
 
-const FIRST_SENSE_WEIGHT = 3;
+export const FIRST_SENSE_WEIGHT = 3;
 const DESCRIPTION_WEIGHT = 0.5;
 const UNTRANSLATED_NAME_WEIGHT = 0.1;
 
@@ -141,7 +142,7 @@ export function parseDutchEntry(word: string, entry: WiktionaryEntry): { pairs: 
     let senseIndex = 0;
     for (const { pos, def, tags = [] } of dedupeBy(entry.s ?? [], sense => sense.pos + sense.def)) {
         const partOfSpeech = PARTS_OF_SPEECH.get(pos);
-        const [, relation, lemma, quotedTranslation] = (!/^(?:an?|the) /i.test(def) && CROSS_REFERENCE.exec(def)) || [];
+        const [, relation, lemma, quotedTranslation] = (!/^(?:an?|the|to) /i.test(def) && CROSS_REFERENCE.exec(def)) || [];
         if (!partOfSpeech || (relation && IGNORED_REFERENCE.test(relation))) {
             continue;
         }

@@ -61,10 +61,15 @@ export function parseEnglishRow(line: string): EnglishRow | undefined {
     const headwordWordCount = headword.split(' ').length;
     // In a proverb, a comma is part of the sentence.
     const separator = tag === 'proverb' ? /;/ : /[,;](?![^([]*[)\]])|(?<=\}) (?=\p{L})/u;
-    const pairs = translations.split(separator).flatMap((item, index) => {
+    // The extract gives cognates of a given name, but a person called John is not called Jan in Dutch.
+    const items = gloss.includes('given name') && partOfSpeech === 'name' ? [headword] : translations.split(separator);
+    const pairs = items.flatMap((item, index) => {
         const dutch = removeBrackets(item.replace(/\{[^}]*\}/g, '')).replace(/[.!?]$/, '');
         const lemma = partOfSpeech === 'noun' ? dutch.replace(/^(?:de|het|een) /, '') : dutch;
-        if (!PLAIN_WORDS.test(lemma.replaceAll(',', '')) || lemma.split(' ').length > 2 * headwordWordCount + 1) {
+        if (
+            !PLAIN_WORDS.test(tag === 'proverb' ? lemma.replaceAll(',', '') : lemma) ||
+            lemma.split(' ').length > 2 * headwordWordCount + 1
+        ) {
             return [];
         }
         const weight = (FIRST_TRANSLATION_WEIGHT / (1 + 0.4 * index)) * (REGIONAL_OR_RARE.test(item) ? 0.3 : 1);

@@ -1,0 +1,23 @@
+import type { Lexeme, Link } from './build-types';
+
+/** Nouns and verbs have their own grammar. The sources disagree about the other parts of speech, so those are one class. */
+export function getWordClass({ partOfSpeech }: Link): 'noun' | 'verb' | 'other' {
+    if (partOfSpeech === 'noun' || partOfSpeech === 'name' || partOfSpeech === 'numeral') {
+        return 'noun';
+    }
+    return partOfSpeech === 'verb' ? 'verb' : 'other';
+}
+
+/** Whether `link` changes a name that can also stay as it is: the saint "Maria" is "Mary", but a neighbor is not. */
+export function isRenaming({ partOfSpeech, lemmas, lexemes, coreRanks }: Link): boolean {
+    return (
+        partOfSpeech === 'name' &&
+        !coreRanks &&
+        lemmas.en !== lemmas.nl &&
+        [...lexemes.en.links, ...lexemes.nl.links].some(link => link.lemmas.en === link.lemmas.nl)
+    );
+}
+
+export function isCoreLexeme({ links }: Lexeme): boolean {
+    return links.some(link => link.coreRanks);
+}
