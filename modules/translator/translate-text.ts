@@ -5,7 +5,7 @@ import { hasLetters } from './letter-case';
 import type { TranslateSentence } from './neural/model-input';
 import { segmentText } from './segmentation/segment-text';
 import { runSentencePipeline } from './sentence/sentence-pipeline';
-import { isNameLine } from './spans/names';
+import { isNameLine } from './spans/name-lines';
 
 function startTranslations(sentences: string[], request: TranslateRequest, translateSentence: TranslateSentence): Promise<string>[] {
     const { source } = request;

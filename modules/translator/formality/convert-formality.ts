@@ -1,7 +1,7 @@
 import type { Formality } from '~/modules/language';
 import { matchLetterCase } from '~/modules/translator/letter-case';
 import { replaceInContext } from '~/modules/translator/patterns';
-import { ADDRESS_FORMS } from './detect-formality';
+import { ADDRESS_FORMS, getOtherFormality } from './detect-formality';
 import { correctVerbAgreement, isFiniteVerb, startsWithNonNoun } from './verb-agreement';
 
 /** The words of each form of address, by the word of the other form. */
@@ -19,10 +19,6 @@ const REPLACEMENTS: Record<Formality, Record<string, string>> = {
         dankje: 'dank u',
     },
     informal: { u: 'je', uw: 'je', uwe: 'jouwe', uzelf: 'jezelf', alstublieft: 'alsjeblieft', dankuwel: 'dankjewel' },
-};
-const OTHER_FORMS: Record<Formality, RegExp> = {
-    formal: new RegExp(ADDRESS_FORMS.informal, 'giu'),
-    informal: new RegExp(ADDRESS_FORMS.formal, 'giu'),
 };
 
 /** "je" is a personal, a reflexive and a possessive pronoun. */
@@ -48,9 +44,10 @@ function correctReflexivePronouns(dutchText: string, formality: Formality): stri
  * escape the model's steering. They do not parse, so free text is translated again instead.
  */
 export function convertFormality(dutchText: string, formality: Formality): string {
-    const convertedText = replaceInContext(dutchText, OTHER_FORMS[formality], ({ groups: [word = ''], before, after }) => {
+    const otherForms = ADDRESS_FORMS[getOtherFormality(formality)];
+    const convertedText = replaceInContext(dutchText, otherForms, ({ groups: [word = ''], before, after }) => {
         const key = word.toLowerCase();
-        return matchLetterCase(word, key === 'je' ? getFormalFormOfJe(before, after) : (REPLACEMENTS[formality][key] ?? key));
+        return matchLetterCase(word, key === 'je' ? getFormalFormOfJe(before, after) : REPLACEMENTS[formality][key]);
     });
     return correctReflexivePronouns(correctVerbAgreement(convertedText, formality), formality);
 }

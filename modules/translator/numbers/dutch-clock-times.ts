@@ -11,11 +11,13 @@ const MINUTES = [...smallNumbers.slice(2), '(?:een|één)(?= minuut)', '(?:[a-z�
 );
 const WORD_END = '(?![a-zà-ÿ\\d%]|[.,:]\\d)';
 
+/** Groups: minutes, their unit, the relation, "half" after the relation, the hour, its unit. A bare "half negen" has no relation. */
 const SPELLED_TIME = new RegExp(
     `(?<![a-zà-ÿ\\d€]|\\d[.,:]|€ )(?:(${MINUTES})( min(?:uten|uut|\\.)?)? ?(voor|vóór|over|na) (half[ -]?)?|half[ -]?)(${HOUR})( ?u(?:ur)?)?${WORD_END}`,
     'gi',
 );
 const SPELLED_TIME_HINT = new RegExp(`half|(?:voor|vóór|over|na) (?:${HOUR})\\b`, 'i');
+/** Groups: hour, separator, minutes, unit. */
 const NUMERIC_TIME = new RegExp(
     `(?<![\\w€$£]|\\d[.,:]|[€$£] )([01]?\\d|2[0-4])(?:([:.uh]| uur )([0-5]\\d))?( ?u(?:ur)?)?${WORD_END}`,
     'gi',
@@ -24,6 +26,8 @@ const NUMERIC_TIME = new RegExp(
 const TIME_PREPOSITION = joinAlternatives('om rond omstreeks tegen vanaf sinds tot van tussen na voor vóór');
 const FOLLOWS_TIME_PREPOSITION = new RegExp(`\\b${TIME_PREPOSITION} (?:ongeveer |precies |ca\\. )?$`, 'i');
 const FOLLOWS_OM = /(?<!\b(?:gaat|ging|vraagt|vroeg) )\b(?:om|omstreeks) (?:ongeveer |precies |ca\. )?$/i;
+/** In "half 9 uur", the "9 uur" belongs to the spelled time. */
+const FOLLOWS_SPELLED_OFFSET = /(?:half|(?:kwart|vijf|tien|twintig|\d|minuten) (?:voor|over|na)) $/i;
 const FOLLOWS_COPULA = /^$|\b(?:is|was|wordt|het|al|nu|pas|bijna|precies|ongeveer|uiterlijk) $/i;
 const FOLLOWS_DAY = /\b(?:\w+dag|morgen|vanavond|ma|di|wo|do|vr|za|zo|aanvang|vertrek|aankomst|open|geopend|tijd)[.:,]* $/i;
 const DAY_PART = joinAlternatives(
@@ -100,9 +104,7 @@ export function replaceDutchClockTimes(text: string, replaceTime: ReplaceClockTi
     const withNumericTimes = replaceInContext(text, NUMERIC_TIME, match => {
         const [hour = '', , minute = '0'] = match.groups;
         const time = { hour: Number(hour), minute: Number(minute), isSpelled: false, hasLeadingZero: /^0\d/.test(hour) };
-        return isNumericTime(match) && !/(?:half|(?:kwart|vijf|tien|twintig|\d|minuten) (?:voor|over|na)) $/i.test(match.before)
-            ? replaceTime(time)
-            : undefined;
+        return isNumericTime(match) && !FOLLOWS_SPELLED_OFFSET.test(match.before) ? replaceTime(time) : undefined;
     });
     if (!SPELLED_TIME_HINT.test(withNumericTimes)) {
         return withNumericTimes;

@@ -14,6 +14,7 @@ const WORD_START = '(?<![\\w$£€]|\\d[.,:])';
 const WORD_END = "(?![\\w%']|[.,:]\\d)";
 
 const TIME_HINT = new RegExp(`\\d|\\b(?:${HOUR_WORD}|noon|midnight)\\b`, 'i');
+/** Groups: offset, its unit, relation, hour, meridiem. The British "half eight" has neither offset nor relation. */
 const RELATIVE_TIME = new RegExp(
     `${WORD_START}(?:(${OFFSET})( minutes?| mins?)?[ -](past|after|to|till?|before)|half)[ -](${HOUR}|noon|midnight)(?: o'clock)?(?:${MERIDIEM})?${WORD_END}`,
     'gi',

@@ -12,7 +12,7 @@ export const GIVEN_NAMES = createWordSet(`
     Michelle Michiel Mike Mila Mohamed Mohammed Monique Nancy Nicole Niels Noah Oliver Olivia Patricia Patrick Paul Peter Petra Piet Pieter
     Rachel Rebecca Remco René Richard Rick Robert Ronald Ruben Ruud Ryan Sam Samuel Sander Sandra Sanne Sara Sarah Saskia Scott Sem Sharon
     Simon Sophie Stefan Stephanie Stephen Steve Steven Stijn Susan Sven Tess Theo Thijs Thomas Tim Tom Vincent Wendy Willem William Wim
-    Wouter Yvonne`);
+    Wouter Yvonne André Chloë Joël Michaël Renée Zoë`);
 
 /** Given names that are also ordinary words, so that they count as names only where the capital has no other reason. */
 export const AMBIGUOUS_GIVEN_NAMES = createWordSet(`

@@ -59,6 +59,16 @@ describe('a second pass with placeholders', () => {
         expect(result).toBe(text);
     });
 
+    test.each([
+        ['Spreekt de dokter Engels?', 'Engels', 'English'],
+        ['Spreekt mevrouw Vos Engels?', 'Engels', 'English'],
+        ['Karin van Ziggo slaapt.', 'van', 'from'],
+    ])('does not take the word after the name in "%s" for a part of it', async (text, word, translation) => {
+        const { result } = await translateWithStub(buildRequest(text, 'nl'), input => input.text.replace(word, translation));
+
+        expect(result).toContain(translation);
+    });
+
     test('is not needed when the output has every span', async () => {
         const { modelTexts } = await translateWithStub(buildRequest('Dr. Long feeds 12 cats at half past three.'));
 
