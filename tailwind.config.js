@@ -2,7 +2,7 @@ const palettes = require('./theme/colors.json');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-    content: { relative: true, files: ['./components/**/*.{ts,tsx}'] },
+    content: [`${__dirname}/components/**/*.{ts,tsx}`],
     darkMode: 'class',
     presets: [require('nativewind/preset')],
     theme: {
