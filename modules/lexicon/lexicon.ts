@@ -1,5 +1,5 @@
 import type { DictionaryEntry, Suggestion } from '~/modules/api/schemas/dictionary';
-import type { TranslateRequest } from '~/modules/api/schemas/translate';
+import type { TranslatedSegment, TranslateRequest } from '~/modules/api/schemas/translate';
 import type { Language } from '~/modules/language';
 import { lookupWord } from './lookup-word';
 import { findSentencePair } from './sentence-pairs';
@@ -17,7 +17,7 @@ export interface Lexicon {
     translateWord(request: TranslateRequest): Promise<string | undefined>;
     /** Resolves to undefined unless the whole text is a stored sentence, with a translation in the requested form of address. */
     findSentencePair(request: TranslateRequest): Promise<string | undefined>;
-    translateWordByWord(request: TranslateRequest): Promise<string>;
+    translateWordByWord(request: TranslateRequest, onSegment?: (segment: TranslatedSegment) => void): Promise<string>;
 }
 
 export function createLexicon(readFile: ReadLexiconFile): Lexicon {
@@ -27,6 +27,6 @@ export function createLexicon(readFile: ReadLexiconFile): Lexicon {
         suggestWords: (prefix, lang) => suggestWords(reader, prefix, lang),
         translateWord: request => translateWord(reader, request),
         findSentencePair: request => findSentencePair(reader, request),
-        translateWordByWord: request => translateWordByWord(reader, request),
+        translateWordByWord: (request, onSegment) => translateWordByWord(reader, request, onSegment),
     };
 }

@@ -4,7 +4,7 @@ import { findWord } from './find-word';
 import type { EntryRow, Gloss, GrammarRow } from './lexicon-format';
 import { getWordKey, normalizeSpelling } from './lookup-keys';
 import type { ShardReader } from './shard-reader';
-import { joinCompoundGlosses, splitCompound } from './split-compound';
+import { getCompoundArticle, joinCompoundGlosses, splitCompound } from './split-compound';
 import { summarizeEntry } from './suggestions';
 
 /** What people type around a headword: an article, an infinitive marker or a possessive ending. */
@@ -51,11 +51,9 @@ async function lookupCompound(reader: ShardReader, word: string): Promise<Dictio
         return undefined;
     }
     const [translation, partOfSpeech] = joinCompoundGlosses(parts);
-    // A compound has the gender of its last constituent.
-    const [head, , [article]] = parts[parts.length - 1].entry;
-    const isSingularNoun = partOfSpeech === 'noun' && word.endsWith(head);
+
     return {
-        ...decodeEntry([word, '', isSingularNoun ? [article] : [], [[translation, partOfSpeech, [], []]]], 'nl'),
+        ...decodeEntry([word, '', [getCompoundArticle(word, parts)], [[translation, partOfSpeech, [], []]]], 'nl'),
         parts: parts.map(({ entry: [headword], gloss: [text] }) => ({ word: headword, translation: text })),
     };
 }

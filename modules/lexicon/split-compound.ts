@@ -1,4 +1,4 @@
-import { MAX_WORD_LENGTH, type PartOfSpeech } from '~/modules/api/schemas/dictionary';
+import { MAX_WORD_LENGTH, type Article, type PartOfSpeech } from '~/modules/api/schemas/dictionary';
 import { findWord } from './find-word';
 import type { EntryRow, Gloss } from './lexicon-format';
 import { normalizeSpelling } from './lookup-keys';
@@ -9,7 +9,7 @@ const MAX_PART_COUNT = 4;
 /** What can join two constituents: station-s-plein, boek-en-kast, rijst-e-pap. */
 const LINKING_ELEMENTS = ['', 's', 'en', 'e'];
 const HEAD_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective'];
-const MODIFIER_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'numeral', 'preposition', 'name'];
+const MODIFIER_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'numeral', 'preposition'];
 
 export interface CompoundPart {
     entry: EntryRow;
@@ -18,8 +18,7 @@ export interface CompoundPart {
 
 async function findPart(reader: ShardReader, text: string, partsOfSpeech: PartOfSpeech[]): Promise<CompoundPart | undefined> {
     const match = text.length >= MIN_PART_LENGTH ? await findWord(reader, text, 'nl') : undefined;
-    // Many function words are also a rare noun ("het hier"), but do not form compounds.
-    if (!match?.glosses.length || !MODIFIER_PARTS_OF_SPEECH.includes(match.glosses[0][1])) {
+    if (!match) {
         return undefined;
     }
     const glosses = match.glosses.filter(([, partOfSpeech]) => partsOfSpeech.includes(partOfSpeech));
@@ -49,7 +48,10 @@ async function splitIntoParts(reader: ShardReader, text: string, partCount: numb
         for (const element of LINKING_ELEMENTS.filter(candidate => text.startsWith(candidate, length))) {
             const otherParts = await splitIntoParts(reader, text.slice(length + element.length), partCount - 1);
             if (otherParts) {
-                return [removeInflection(modifier), ...otherParts];
+                // What looks like a linking element can be the end of a headword: "polis-nummer", not "poli-s-nummer".
+                const linkedText = text.slice(0, length + element.length);
+                const linkedModifier = element === 's' ? await findPart(reader, linkedText, ['noun']) : undefined;
+                return [removeInflection(linkedModifier?.entry[0] === linkedText ? linkedModifier : modifier), ...otherParts];
             }
         }
     }
@@ -66,6 +68,19 @@ export async function splitCompound(reader: ShardReader, word: string): Promise<
         }
     }
     return undefined;
+}
+
+/** A compound noun has the article of its head, unless it is a diminutive ("het") or a plural ("de"). */
+export function getCompoundArticle(word: string, parts: CompoundPart[]): Article | undefined {
+    const { entry, gloss } = parts[parts.length - 1];
+    const [head, , [article]] = entry;
+    if (gloss[1] !== 'noun') {
+        return undefined;
+    }
+    if (word.endsWith(head)) {
+        return article || undefined;
+    }
+    return word.endsWith('je') ? 'het' : 'de';
 }
 
 export function joinCompoundGlosses(parts: CompoundPart[]): Gloss {

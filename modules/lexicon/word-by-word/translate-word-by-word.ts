@@ -1,5 +1,6 @@
-import type { TranslateRequest } from '~/modules/api/schemas/translate';
+import type { TranslatedSegment, TranslateRequest } from '~/modules/api/schemas/translate';
 import type { Language } from '~/modules/language';
+import type { TranslateSentence } from '~/modules/translator/neural/model-input';
 import { translateText } from '~/modules/translator/translate-text';
 import { findSentencePair } from '../sentence-pairs';
 import type { ShardReader } from '../shard-reader';
@@ -30,15 +31,20 @@ async function glossSentence(reader: ShardReader, request: TranslateRequest): Pr
  * Translates approximately, in the source's word order. The dictionary takes the model's place in the text pipeline, which takes care
  * of layout, letter case, names, addresses, numbers, clock times, glossary terms and the form of address.
  */
-export function translateWordByWord(reader: ShardReader, request: TranslateRequest): Promise<string> {
-    let previousSentence = Promise.resolve('');
-    return translateText(request, async ({ text, targetPrefix }) => {
+export function translateWordByWord(
+    reader: ShardReader,
+    request: TranslateRequest,
+    onSegment?: (segment: TranslatedSegment) => void,
+): Promise<string> {
+    let lastTranslation = Promise.resolve('');
+    const translateSentence: TranslateSentence = async ({ text, targetPrefix }) => {
         // Only a model can continue a prefix. After an empty answer, the pipeline asks again without it.
         if (targetPrefix) {
             return '';
         }
         // Concurrent sentences would evict each other's shards from the cache.
-        previousSentence = previousSentence.then(() => glossSentence(reader, { ...request, text }));
-        return previousSentence;
-    });
+        lastTranslation = lastTranslation.then(() => glossSentence(reader, { ...request, text }));
+        return lastTranslation;
+    };
+    return translateText(request, translateSentence, onSegment);
 }

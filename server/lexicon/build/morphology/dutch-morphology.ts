@@ -77,6 +77,10 @@ function conjugateVerbPhrase(words: string[], findKnownForms: FindKnownForms): P
     }
     const complement = words.filter(word => word !== verb).join(' ');
     return mapForms({ presentPlural: verb, ...conjugateVerb(verb, findKnownForms) }, (form, inflection) => {
+        // Before an infinitive, the auxiliary is an infinitive too: "heeft laten zien".
+        if (inflection === 'participle' && verbs.length > 1 && AUXILIARIES.includes(verb)) {
+            return words.join(' ');
+        }
         if (NON_FINITE_INFLECTIONS.includes(inflection)) {
             return words.map(word => (word === verb ? form : word)).join(' ');
         }
