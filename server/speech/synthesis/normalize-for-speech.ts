@@ -44,6 +44,8 @@ const DECIMAL_PRICE: Record<Language, RegExp> = {
 const PRICE = /([€$£]) ?(\d+(?:[.,]\d{3})*)(?:[.,](\d{1,2})|,-+)?(?![.,]?\d|\p{L})/gu;
 /** "06-12345678", "020 123 4567", "+31 6 12345678" */
 const PHONE_NUMBER = /(?<![\d.,-])(?!\d\d-\d\d-\d{4}\b)(?:\+\d|0)(?:[ -]?\d){9,11}(?!\d)/g;
+/** eSpeak NG crashes on a long sequence such as "a.b.c.d." */
+const LONG_DOTTED_SEQUENCE = /(?:\p{L}[\s_]*\.[\s_]*){16,}/gu;
 /** After a number, "ms." is a unit and not a title. */
 const DOTTED_WORD = /(?<![\p{L}.])(?!(?<=\d )ms)(\p{L}+(?:\.\p{L})*)\.(?!\p{L})/gu;
 /** "3e", "2de", "20ste". eSpeak NG reads "3e" as "derde e". */
@@ -75,6 +77,7 @@ export function normalizeForSpeech(text: string, language: Language): string {
         .replace(/(?!\n)[\p{Cc}\p{Zs}\p{Emoji_Presentation}*]/gu, ' ');
     const expandedText = expandPrices(cleanText, language)
         .replace(PHONE_NUMBER, phoneNumber => [...phoneNumber.replace(/[ -]/g, '')].join(' '))
+        .replace(LONG_DOTTED_SEQUENCE, sequence => sequence.replaceAll('.', ' '))
         .replace(DOTTED_WORD, (match, word: string) => ABBREVIATIONS[language].get(word.toLowerCase()) ?? match);
     return language === 'nl' ? expandedText.replace(DUTCH_ORDINAL, (_, digits: string) => spellDutchOrdinal(Number(digits))) : expandedText;
 }

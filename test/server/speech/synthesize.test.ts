@@ -48,6 +48,10 @@ describeRequiring([NEEDS_EVALUATION_DATA], 'POST /speech/synthesize', () => {
         expect(await measureSeconds(`A\u0000${SENTENCE}`)).toBeGreaterThan(1.5);
     });
 
+    test('speaks a long sequence of dotted letters, which crashes eSpeak NG as it is', async () => {
+        expect((await server.synthesizeText('a.'.repeat(120))).statusCode).toBe(200);
+    });
+
     test.each(['...', '😀', '—'])('returns a short pause for the wordless text %s', async text => {
         expect(await measureSeconds(text)).toBe(0.2);
     });
