@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon } from '~/components/ui/icon';
+import { RecordSummary } from '~/components/record-list/record-summary';
 import { SwipeableRow } from '~/components/ui/swipeable-row';
-import { Text } from '~/components/ui/text';
 import { conversationsCollection, saveTurns } from '~/db/repositories/conversations.repository';
 import type { ConversationSession } from '~/db/schemas/conversation';
 import { ignoreWriteError } from '~/db/storage-error';
@@ -44,18 +42,7 @@ export function PastConversationRow({ conversation, searchTerms, now }: PastConv
             label={[title, ...details].join(', ')}
             onPress={() => openConversation(id)}
             onDelete={() => deleteWithUndo().catch(ignoreWriteError)}>
-            <Text size="lg" weight="medium" numberOfLines={1}>
-                {title}
-            </Text>
-            <Text tone="muted" numberOfLines={1}>
-                {preview}
-            </Text>
-            <View className="mt-1 flex-row items-center gap-1.5">
-                <Icon name="chatbubbles-outline" size={15} color="muted" />
-                <Text size="sm" tone="muted" className="shrink">
-                    {details.join(' · ')}
-                </Text>
-            </View>
+            <RecordSummary title={title} subtitle={preview} icon="chatbubbles-outline" details={details.join(' · ')} />
         </SwipeableRow>
     );
 }

@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '~/components/layout/screen';
+import { useRecordSearch } from '~/components/record-list/hooks/use-record-search';
 import { SearchableList } from '~/components/record-list/searchable-list';
 import { EmptyState } from '~/components/ui/empty-state';
 import { IconButton } from '~/components/ui/icon-button';
@@ -9,10 +10,10 @@ import type { ConversationSession } from '~/db/schemas/conversation';
 import { useCollection } from '~/hooks/use-collection';
 import { useCurrentTime } from '~/hooks/use-current-time';
 import { createId } from '~/utils/create-id';
-import { createRecordFilter, getSearchTerms } from '~/utils/text-search';
+import { createSearchIndex } from '~/utils/text-search';
 import { openConversation, PastConversationRow } from './past-conversation-row';
 
-const filterConversations = createRecordFilter<ConversationSession>(({ turns }) => turns.flatMap(turn => [turn.original, turn.translated]));
+const searchIndex = createSearchIndex<ConversationSession>(({ turns }) => turns.flatMap(turn => [turn.original, turn.translated]));
 
 function startConversation(): void {
     openConversation(createId());
@@ -22,8 +23,7 @@ export function PastConversationsScreen(): ReactNode {
     const { t } = useTranslation('conversation');
     const conversations = useCollection(conversationsCollection);
     const now = useCurrentTime();
-    const [query, setQuery] = useState('');
-    const searchTerms = useMemo(() => getSearchTerms(query), [query]);
+    const search = useRecordSearch(conversations.records, searchIndex);
 
     return (
         <Screen
@@ -32,10 +32,8 @@ export function PastConversationsScreen(): ReactNode {
             headerRight={<IconButton icon="add" label={t('past.start')} variant="plain" onPress={startConversation} />}>
             <SearchableList
                 collection={conversations}
-                matches={filterConversations(conversations.records, searchTerms)}
-                query={query}
-                onChangeQuery={setQuery}
-                renderItem={({ item }) => <PastConversationRow conversation={item} searchTerms={searchTerms} now={now} />}
+                search={search}
+                renderItem={({ item }) => <PastConversationRow conversation={item} searchTerms={search.terms} now={now} />}
                 emptyState={
                     <EmptyState
                         icon="chatbubbles-outline"

@@ -35,7 +35,7 @@ function computeMean(values: number[]): number {
     return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-export interface Pause {
+interface Pause {
     /** The sample in the middle of the pause. */
     sampleIndex: number;
     /** The power of the pause divided by that of the whole waveform. */
