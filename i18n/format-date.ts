@@ -6,6 +6,9 @@ import { nl } from 'date-fns/locale/nl';
 import { getCalendars } from 'expo-localization';
 import { i18n } from './i18n';
 
+/** Follows the phone's choice of a 12-hour or 24-hour clock. It is read once, because the native call is too slow for each row. */
+const TIME_PATTERN = getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm';
+
 function formatDate(timestamp: string, pattern: string): string {
     return format(timestamp, pattern, { locale: i18n.language === 'nl' ? nl : enUS });
 }
@@ -20,7 +23,6 @@ export function formatDay(timestamp: string, now: Date): string {
     return day[0].toUpperCase() + day.slice(1);
 }
 
-/** Follows the phone's choice of a 12-hour or 24-hour clock. */
 export function formatTime(timestamp: string): string {
-    return formatDate(timestamp, getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm');
+    return formatDate(timestamp, TIME_PATTERN);
 }

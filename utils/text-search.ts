@@ -8,12 +8,18 @@ const MAX_EXCERPT_LENGTH = 160;
 const MAX_VISIBLE_MATCH_INDEX = 24;
 const CONTEXT_LENGTH = 8;
 
+export interface SearchIndex<T> {
+    addRecords(records: readonly T[]): void;
+    /** Returns the records that contain every term, ignoring case and accents. It adds those that are not in the index yet. */
+    filterRecords(records: readonly T[], terms: string[]): T[];
+}
+
 export function getSearchTerms(query: string): string[] {
     return foldText(query).split(TERM_SEPARATORS).filter(Boolean);
 }
 
-/** Returns a filter for the records that contain every term, ignoring case and accents. Each record's texts are folded once. */
-export function createRecordFilter<T extends object>(getTexts: (record: T) => string[]): (records: readonly T[], terms: string[]) => T[] {
+/** Keeps the folded texts of each record for as long as the record exists. */
+export function createSearchIndex<T extends object>(getTexts: (record: T) => string[]): SearchIndex<T> {
     const foldedTexts = new WeakMap<T, string>();
 
     function getFoldedText(record: T): string {
@@ -25,7 +31,10 @@ export function createRecordFilter<T extends object>(getTexts: (record: T) => st
         return foldedText;
     }
 
-    return (records, terms) => records.filter(record => terms.every(term => getFoldedText(record).includes(term)));
+    return {
+        addRecords: records => records.forEach(getFoldedText),
+        filterRecords: (records, terms) => records.filter(record => terms.every(term => getFoldedText(record).includes(term))),
+    };
 }
 
 /** Returns the start of `text` as one line, or the part with the first matching term when that would be out of view. */

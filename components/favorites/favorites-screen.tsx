@@ -1,7 +1,8 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdSlot } from '~/components/ads/ad-slot';
 import { Screen } from '~/components/layout/screen';
+import { useRecordSearch } from '~/components/record-list/hooks/use-record-search';
 import { SearchableList } from '~/components/record-list/searchable-list';
 import { EmptyState } from '~/components/ui/empty-state';
 import { favoritesCollection } from '~/db/repositories/favorites.repository';
@@ -9,7 +10,7 @@ import { useCollection } from '~/hooks/use-collection';
 import { useCurrentTime } from '~/hooks/use-current-time';
 import type { Favorite } from '~/modules/favorites/favorite';
 import { filterDueCards } from '~/modules/flashcards/leitner';
-import { createRecordFilter, getSearchTerms } from '~/utils/text-search';
+import { createSearchIndex } from '~/utils/text-search';
 import { formatCardStatus } from './card-status';
 import { FavoriteRow } from './favorite-row';
 import { FavoriteSheet } from './favorite-sheet';
@@ -17,16 +18,15 @@ import { ExportButton, ImportButton } from './file-buttons';
 import { NoFavoritesState } from './no-favorites-state';
 import { StudyToolbar } from './study-toolbar';
 
-const filterFavorites = createRecordFilter<Favorite>(({ word, translation, article, note }) => [word, translation, article ?? '', note]);
+const searchIndex = createSearchIndex<Favorite>(({ word, translation, article, note }) => [word, translation, article ?? '', note]);
 
 export function FavoritesScreen(): ReactNode {
     const { t } = useTranslation('favorites');
     const favorites = useCollection(favoritesCollection);
     const now = useCurrentTime();
-    const [query, setQuery] = useState('');
     const [editedFavorite, setEditedFavorite] = useState<Favorite>();
     const { records } = favorites;
-    const matches = useMemo(() => filterFavorites(records, getSearchTerms(query)), [records, query]);
+    const search = useRecordSearch(records, searchIndex);
 
     return (
         <Screen
@@ -43,9 +43,7 @@ export function FavoritesScreen(): ReactNode {
             }>
             <SearchableList
                 collection={favorites}
-                matches={matches}
-                query={query}
-                onChangeQuery={setQuery}
+                search={search}
                 renderItem={({ item }) => (
                     <FavoriteRow favorite={item} cardStatus={formatCardStatus(item.card, now)} onEdit={setEditedFavorite} />
                 )}

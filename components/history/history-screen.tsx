@@ -1,10 +1,11 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ListRenderItemInfo } from 'react-native';
 import { AdSlot } from '~/components/ads/ad-slot';
 import { Screen } from '~/components/layout/screen';
+import { useRecordSearch } from '~/components/record-list/hooks/use-record-search';
 import { SearchableList } from '~/components/record-list/searchable-list';
 import { Button } from '~/components/ui/button';
 import { EmptyState } from '~/components/ui/empty-state';
@@ -13,29 +14,27 @@ import { MAX_HISTORY_SIZE, type Translation } from '~/db/schemas/translation';
 import { useCollection } from '~/hooks/use-collection';
 import { useCurrentTime } from '~/hooks/use-current-time';
 import { formatDay } from '~/i18n/format-date';
-import { createRecordFilter, getExcerpt, getSearchTerms } from '~/utils/text-search';
+import { createSearchIndex, getExcerpt } from '~/utils/text-search';
 import { ClearHistoryDialog } from './clear-history-dialog';
 import { HistoryRow } from './history-row';
 
-const filterHistory = createRecordFilter<Translation>(item => [item.sourceText, item.resultText]);
+const searchIndex = createSearchIndex<Translation>(item => [item.sourceText, item.resultText]);
 
 export function HistoryScreen(): ReactNode {
     const { t } = useTranslation('history');
     const history = useCollection(historyCollection);
     const now = useCurrentTime();
-    const [query, setQuery] = useState('');
     const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-    const terms = useMemo(() => getSearchTerms(query), [query]);
-    const matches = useMemo(() => filterHistory(history.records, terms), [history.records, terms]);
+    const search = useRecordSearch(history.records, searchIndex);
 
     function renderItem({ item, index }: ListRenderItemInfo<Translation>): ReactElement {
-        const startsDay = index === 0 || !isSameDay(item.createdAt, matches[index - 1].createdAt);
+        const startsDay = index === 0 || !isSameDay(item.createdAt, search.matches[index - 1].createdAt);
         return (
             <HistoryRow
                 translation={item}
                 dayHeading={startsDay ? formatDay(item.createdAt, now) : undefined}
-                sourceExcerpt={getExcerpt(item.sourceText, terms)}
-                resultExcerpt={getExcerpt(item.resultText, terms)}
+                sourceExcerpt={getExcerpt(item.sourceText, search.terms)}
+                resultExcerpt={getExcerpt(item.resultText, search.terms)}
             />
         );
     }
@@ -51,9 +50,7 @@ export function HistoryScreen(): ReactNode {
             }>
             <SearchableList
                 collection={history}
-                matches={matches}
-                query={query}
-                onChangeQuery={setQuery}
+                search={search}
                 renderItem={renderItem}
                 emptyState={
                     <EmptyState

@@ -1,36 +1,45 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItem } from 'react-native';
 import { SearchField } from '~/components/ui/search-field';
 import { Text } from '~/components/ui/text';
 import type { CollectionView } from '~/hooks/use-collection';
 import { CollectionPlaceholder } from './collection-placeholder';
+import type { RecordSearch } from './hooks/use-record-search';
 
-/** In screen heights. A search replaces every mounted row, so few are kept beyond the visible ones. */
-const RENDER_WINDOW_SIZE = 5;
+const CONTENT_STYLE = { paddingBottom: 18 };
+/** Anchoring to the first visible row would leave a restored first row, or new search results, above the viewport. */
+const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface SearchableListProps<T> {
     collection: CollectionView<T>;
-    /** The records of `collection` that match `query`. */
-    matches: readonly T[];
-    query: string;
-    onChangeQuery: (query: string) => void;
+    search: RecordSearch<T>;
+    /** Rows are recycled: one mounted row shows different records over time. */
     renderItem: ListRenderItem<T>;
     /** Shown when `collection` has no records. */
-    emptyState: ReactElement;
+    emptyState: ReactNode;
     /** Shown when no record matches. */
-    noMatchesState: ReactElement;
+    noMatchesState: ReactNode;
+}
+
+function getRecordId(record: { id: string }): string {
+    return record.id;
 }
 
 /** The records of a collection below a search field, with the loading, error and empty states. */
-export function SearchableList<T extends { id: string }>(props: SearchableListProps<T>): ReactNode {
-    const { collection, matches, query, onChangeQuery, renderItem, emptyState, noMatchesState } = props;
+export function SearchableList<T extends { id: string }>({
+    collection,
+    search,
+    renderItem,
+    emptyState,
+    noMatchesState,
+}: SearchableListProps<T>): ReactNode {
     const { t } = useTranslation();
-    const listRef = useRef<FlatList<T>>(null);
+    const listRef = useRef<FlashListRef<T>>(null);
 
-    function changeQuery(newQuery: string): void {
+    function changeQuery(query: string): void {
         listRef.current?.scrollToOffset({ offset: 0, animated: false });
-        onChangeQuery(newQuery);
+        search.setQuery(query);
     }
 
     if (collection.status !== 'ready') {
@@ -39,22 +48,23 @@ export function SearchableList<T extends { id: string }>(props: SearchableListPr
     const hasRecords = collection.records.length > 0;
     return (
         <>
-            {hasRecords && <SearchField value={query} onChangeText={changeQuery} className="mx-gutter mb-1 mt-gutter" />}
+            {hasRecords && <SearchField value={search.query} onChangeText={changeQuery} className="mx-gutter mb-1 mt-gutter" />}
             {collection.unreadableIds.length > 0 && (
                 <Text size="sm" tone="destructive" className="px-gutter pt-3">
                     {t('storage.unreadable', { count: collection.unreadableIds.length })}
                 </Text>
             )}
-            {matches.length === 0 && (hasRecords ? noMatchesState : emptyState)}
-            {matches.length > 0 && (
-                <FlatList
+            {search.matches.length === 0 && (hasRecords ? noMatchesState : emptyState)}
+            {search.matches.length > 0 && (
+                <FlashList
                     ref={listRef}
-                    data={matches}
+                    data={search.matches}
+                    keyExtractor={getRecordId}
                     renderItem={renderItem}
-                    windowSize={RENDER_WINDOW_SIZE}
+                    maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
                     keyboardDismissMode="on-drag"
                     keyboardShouldPersistTaps="handled"
-                    contentContainerClassName="pb-gutter"
+                    contentContainerStyle={CONTENT_STYLE}
                 />
             )}
         </>

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -28,8 +29,10 @@ interface SwipeableRowProps {
 export function SwipeableRow({ label, onPress, onDelete, children }: SwipeableRowProps): ReactNode {
     const { t } = useTranslation();
     const { width } = useWindowDimensions();
-    const [isSwiping, setIsSwiping] = useState(false);
     const offset = useSharedValue(0);
+    // A new label means that the list has recycled the row for another record.
+    const [isSwiping, setIsSwiping] = useRecyclingState(false, [label]);
+    useLayoutEffect(() => offset.set(0), [label, offset]);
     const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
     function slideBack(): void {

@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { createRecordFilter, getExcerpt, getSearchTerms } from '~/utils/text-search';
+import { createSearchIndex, getExcerpt, getSearchTerms } from '~/utils/text-search';
 
-describe('createRecordFilter', () => {
+describe('createSearchIndex', () => {
     const records = [
         ["I'm in the café", 'Ik ben in het café'],
         ['One (1) ticket', 'Eén kaartje'],
     ];
-    const filterRecords = createRecordFilter(record => record);
+    const { filterRecords } = createSearchIndex(record => record);
 
     test.each([
         ['', [0, 1]],
