@@ -46,7 +46,8 @@ export function createPhoneSharing(): Sharing {
 
         async pickTextFile() {
             // No MIME type filter: Android providers label a CSV file as text, as a spreadsheet or as an octet stream.
-            const picked = await File.pickFileAsync({ mimeTypes: '*/*' });
+            // Both native modules take only an array, although the TypeScript type also allows a string.
+            const picked = await File.pickFileAsync({ mimeTypes: ['*/*'] });
             return picked.canceled ? undefined : picked.result.text();
         },
     };

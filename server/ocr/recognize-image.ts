@@ -9,7 +9,7 @@ import type { TextLine } from './detection/text-line';
 import { TextFrame } from './geometry';
 import type { ImagePyramid } from './gray-image';
 import { buildBlocks } from './layout/build-blocks';
-import { countCharacters, createRecognizedLine, isCertainText, removeNoise, type RecognizedLine } from './remove-noise';
+import { countCharacters, createRecognizedLine, isCertainText, isNeighbor, removeNoise, type RecognizedLine } from './remove-noise';
 import type { WordReader } from './word-reader';
 
 type ReadLine = (line: TextLine, stretch?: number) => Promise<RecognizedLine>;
@@ -31,7 +31,7 @@ const MIN_SAMPLE_LINE_LENGTH = 3;
 const CONCLUSIVE_SAMPLE_SCORE = 14;
 /** Makes a character with a confidence of 95 count three times as much as one with 72. */
 const CONFIDENCE_EXPONENT = 4;
-const MAX_LINE_COUNT = 300;
+const MAX_LINE_COUNT = 600;
 const BATCH_SIZE = 18;
 /** The condensed and tightly spaced type of signs reads better when it is widened. */
 const SECOND_READING = { stretch: 1.4, maxConfidence: 88, minLength: 4, maxLength: 30 };
@@ -76,16 +76,17 @@ async function readWithRetry(line: TextLine, readLine: ReadLine): Promise<Recogn
     return second.confidence > first.confidence ? second : first;
 }
 
-/** `lines` are ordered from text-like to noise-like, so reading stops after the first batch without any text. */
-async function readUntilNoise(lines: TextLine[], readLine: ReadLine): Promise<RecognizedLine[]> {
+/** `lines` are ordered from text-like to noise-like. After a batch without any text, only the neighbors of text are still read. */
+async function readLines(lines: TextLine[], readLine: ReadLine): Promise<RecognizedLine[]> {
     const readings: RecognizedLine[] = [];
     let textLines: RecognizedLine[] = [];
-    for (let start = 0; start < lines.length; start += BATCH_SIZE) {
-        const batch = await Promise.all(lines.slice(start, start + BATCH_SIZE).map(line => readWithRetry(line, readLine)));
+    let unreadLines = [...lines];
+    while (unreadLines.length > 0) {
+        const batch = await Promise.all(unreadLines.splice(0, BATCH_SIZE).map(line => readWithRetry(line, readLine)));
         readings.push(...batch);
         textLines = removeNoise(readings);
         if (!textLines.some(line => batch.includes(line))) {
-            break;
+            unreadLines = unreadLines.filter(line => textLines.some(textLine => isNeighbor(line, textLine, 'same')));
         }
     }
     return textLines;
@@ -103,7 +104,7 @@ export async function recognizeImage(pyramid: ImagePyramid, expectedLanguage: La
     await reader.selectLanguage(language);
 
     const glyphs = layers.flatMap(layer => layer.glyphs);
-    const lines = await readUntilNoise(markBullets(findLines(layers, frame, MAX_LINE_COUNT), glyphs), readLine);
+    const lines = await readLines(markBullets(findLines(layers, frame, MAX_LINE_COUNT), glyphs), readLine);
     const blocks = buildBlocks(lines, pyramid[0], language);
     return { text: blocks.map(block => block.text).join('\n\n'), blocks, rotation: blocks.length > 0 ? rotation : 0 };
 }

@@ -1,5 +1,5 @@
 import { sum } from 'simple-statistics';
-import { getColorDifference } from './detection/find-glyphs';
+import { getColorDifference } from './detection/compare-glyphs';
 import { getLineArea, getOverlapArea, type TextLine } from './detection/text-line';
 import { getHorizontalOverlap, getVerticalOverlap, getWidth } from './geometry';
 import type { Word } from './word-reader';
@@ -26,7 +26,7 @@ const DOUBTFUL_TEXT = { maxLength: 4, maxConfidence: 80 };
 const MAX_CHARACTER_WIDTH = 2.2;
 const MAX_NEIGHBOR_DISTANCE = { horizontal: 40, vertical: 6 };
 const MAX_NEIGHBOR_ASCENT_RATIO = 1.7;
-const MAX_NEIGHBOR_COLOR_DIFFERENCE = { doubtful: 0.25, other: 1.5 };
+const MAX_NEIGHBOR_COLOR_DIFFERENCE = { same: 0.25, any: 1.5 };
 const MAX_OVERLAP_FRACTION = 0.4;
 
 export function countCharacters(text: string): number {
@@ -68,11 +68,10 @@ function isDoubtful(line: RecognizedLine): boolean {
     return line.confidence < MIN_LINE_CONFIDENCE || (length <= DOUBTFUL_TEXT.maxLength && !isConvincing);
 }
 
-function isNeighbor(first: RecognizedLine, second: RecognizedLine): boolean {
-    const maxColorDifference = isDoubtful(first) ? MAX_NEIGHBOR_COLOR_DIFFERENCE.doubtful : MAX_NEIGHBOR_COLOR_DIFFERENCE.other;
+export function isNeighbor(first: TextLine, second: TextLine, lighting: 'same' | 'any'): boolean {
     const ascent = Math.min(first.ascent, second.ascent);
     return (
-        getColorDifference(first.firstGlyph, second.firstGlyph) <= maxColorDifference &&
+        getColorDifference(first.firstGlyph, second.firstGlyph) <= MAX_NEIGHBOR_COLOR_DIFFERENCE[lighting] &&
         Math.max(first.ascent, second.ascent) <= MAX_NEIGHBOR_ASCENT_RATIO * ascent &&
         -getHorizontalOverlap(first, second) <= MAX_NEIGHBOR_DISTANCE.horizontal * ascent &&
         -getVerticalOverlap(first, second) <= MAX_NEIGHBOR_DISTANCE.vertical * ascent
@@ -83,7 +82,11 @@ function isNeighbor(first: RecognizedLine, second: RecognizedLine): boolean {
 export function removeNoise(lines: RecognizedLine[]): RecognizedLine[] {
     const certainLines = lines.filter(isCertainText);
     const candidates = lines
-        .filter(line => isPlausibleText(line) && certainLines.some(other => isNeighbor(line, other)))
+        .filter(isPlausibleText)
+        .filter(line => {
+            const lighting = isDoubtful(line) ? 'same' : 'any';
+            return certainLines.some(other => isNeighbor(line, other, lighting));
+        })
         .sort((first, second) => second.confidence * second.text.length - first.confidence * first.text.length);
     const keptLines: RecognizedLine[] = [];
     for (const line of candidates) {

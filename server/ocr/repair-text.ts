@@ -15,9 +15,10 @@ const LANGUAGE_REPAIRS: Record<Language, Repair[]> = {
 };
 
 const COMMON_REPAIRS: Repair[] = [
-    // The rules of a table, and specks before a line.
+    // The rules of a table, and specks or the border of a sign at the ends of a line.
     [/(?<=^|\s)[|_~\\]+(?:\s|$)/g, ''],
     [/^(?:[|_.,:;\]}]|[—–]{2,})+(?!\d)/, ''],
+    [/ [/[\]{}]$/, ''],
     // What a large bullet is read as.
     [/^[e«»*°¢®·] /, '• '],
 ];

@@ -1,5 +1,6 @@
 import { getHeight, getVerticalOverlap, getWidth, mergeBounds, type Bounds, type TextFrame } from '../geometry';
-import { getColorDifference, type Glyph } from './find-glyphs';
+import { haveSameColors, haveSimilarStrokes } from './compare-glyphs';
+import type { Glyph } from './find-glyphs';
 
 export interface FramedGlyph extends Bounds {
     glyph: Glyph;
@@ -20,21 +21,31 @@ const BAND_LETTER_COUNT = 4;
 /** These limits are multiples of the band's height. */
 const MAX_GAP = 1.3;
 const MAX_LETTER_GAP = 0.4;
+const MAX_MARK_GAP = 0.8;
 const MIN_LETTER_HEIGHT = 0.42;
 const MAX_LETTER_HEIGHT = 2.1;
 const MAX_INITIAL_HEIGHT = 1.5;
 const MAX_MARK_DISTANCE = 0.25;
 
 const MIN_OVERLAP_FRACTION = 0.6;
-/** Bold type stays below this ratio to regular type, and an arrow or another pictogram exceeds it. */
-const MAX_STROKE_RATIO = 2.4;
-export const MAX_COLOR_DIFFERENCE = 0.35;
+const PICTOGRAM = { maxComplexity: 1.1, minWidth: 1.1, minStrokeWidth: 0.22 };
 /** More marks than this in a row are a dot leader, which is not part of the text. */
 const MAX_TRAILING_MARK_COUNT = 4;
 
 function frameGlyph(glyph: Glyph, frame: TextFrame): FramedGlyph {
     const { left, top, right, bottom } = frame.measureBounds(glyph.outline);
     return { left, top, right, bottom, glyph };
+}
+
+/** No letter is solid, plain and wider than it is high, as an arrow is. */
+function isPictogram(shape: FramedGlyph): boolean {
+    const { complexity, strokeWidth } = shape.glyph;
+    const height = getHeight(shape);
+    return (
+        complexity < PICTOGRAM.maxComplexity &&
+        getWidth(shape) > PICTOGRAM.minWidth * height &&
+        strokeWidth > PICTOGRAM.minStrokeWidth * height
+    );
 }
 
 function isInRow({ band }: GlyphChain, glyph: FramedGlyph): boolean {
@@ -46,23 +57,22 @@ function isNextLetter({ band, letters }: GlyphChain, candidate: FramedGlyph): bo
     const previous = letters[letters.length - 1];
     const bandHeight = getHeight(band);
     const height = getHeight(candidate);
-    const strokeRatio = candidate.glyph.strokeWidth / previous.glyph.strokeWidth;
     // At the edge of a shadow the colors change within a word.
     const isInWord = candidate.left - previous.right <= MAX_LETTER_GAP * Math.min(bandHeight, height);
     return (
         height >= MIN_LETTER_HEIGHT * bandHeight &&
         height <= MAX_LETTER_HEIGHT * bandHeight &&
         getVerticalOverlap(band, candidate) >= MIN_OVERLAP_FRACTION * Math.min(bandHeight, height) &&
-        Math.max(strokeRatio, 1 / strokeRatio) <= MAX_STROKE_RATIO &&
-        (isInWord ||
-            (height <= MAX_INITIAL_HEIGHT * bandHeight && getColorDifference(previous.glyph, candidate.glyph) <= MAX_COLOR_DIFFERENCE))
+        !isPictogram(candidate) &&
+        haveSimilarStrokes(previous.glyph, candidate.glyph) &&
+        (isInWord || (height <= MAX_INITIAL_HEIGHT * bandHeight && haveSameColors(previous.glyph, candidate.glyph)))
     );
 }
 
-function isNextMark({ band }: GlyphChain, glyph: FramedGlyph): boolean {
+function isNextMark({ band, right }: GlyphChain, glyph: FramedGlyph): boolean {
     const maxMarkSize = MIN_LETTER_HEIGHT * getHeight(band);
     const isComma = getWidth(glyph) < maxMarkSize && getHeight(glyph) < 2 * maxMarkSize;
-    return isComma || getHeight(glyph) < maxMarkSize;
+    return (isComma || getHeight(glyph) < maxMarkSize) && glyph.left - right <= MAX_MARK_GAP * getHeight(band);
 }
 
 function appendLetter(chain: GlyphChain, letter: FramedGlyph): void {
@@ -96,7 +106,7 @@ export function chainGlyphs(glyphs: Glyph[], frame: TextFrame, minHeight: number
         }
         // What is a mark beside a large shape may also be the first letter of a smaller text.
         nearbyChains.filter(chain => isNextMark(chain, glyph)).forEach(chain => appendMark(chain, glyph));
-        if (getHeight(glyph) >= minHeight) {
+        if (getHeight(glyph) >= minHeight && !isPictogram(glyph)) {
             const chain = { letters: [glyph], trailingMarks: [], band: mergeBounds([glyph]), right: glyph.right };
             chains.push(chain);
             openChains.push(chain);

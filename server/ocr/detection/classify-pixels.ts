@@ -1,8 +1,8 @@
 import type { GrayImage } from '../gray-image';
 
-export const FLAT = 0;
-export const DARK = 1;
-export const LIGHT = 2;
+export const FLAT = 1;
+export const DARK = 2;
+const LIGHT = 3;
 
 /** A tile is 4 by 4 pixels. */
 const TILE_SIZE_BITS = 2;
@@ -68,7 +68,7 @@ export function getMeanRange(windows: TileRanges, pixelIndexes: number[], width:
 
 /**
  * Classifies each pixel as DARK or LIGHT within its window, or as FLAT where the window has only noise. Because the window is small,
- * a shadow changes no class. The outermost pixels are FLAT, so every other pixel has four neighbors.
+ * a shadow changes no class. The outermost pixels have no class (0), so every classified pixel has four neighbors.
  */
 export function classifyPixels({ pixels, width, height }: GrayImage, windows: TileRanges): Uint8Array {
     const classes = new Uint8Array(pixels.length);
@@ -79,6 +79,8 @@ export function classifyPixels({ pixels, width, height }: GrayImage, windows: Ti
             const maximum = windows.maxima[tile];
             if (maximum - minimum > NOISE_RANGE.constant + NOISE_RANGE.fraction * maximum) {
                 classes[y * width + x] = 2 * pixels[y * width + x] < minimum + maximum ? DARK : LIGHT;
+            } else {
+                classes[y * width + x] = FLAT;
             }
         }
     }

@@ -43,7 +43,7 @@ interface Component {
 /** Visits the 4-connected pixels that have the class of `startIndex`. */
 function fillComponent({ classes, width }: Level, unvisited: Uint8Array, startIndex: number): Component {
     const edgePixels: number[] = [];
-    const edgeLengthsByClass = [0, 0, 0];
+    const edgeLengthsByClass = [0, 0, 0, 0];
     const neighborOffsets = [-width, width, -1, 1];
     const stack = [startIndex];
     let area = 0;
@@ -114,20 +114,16 @@ function createGlyph(
     return { isDark, outline, complexity: edgeLength / boxEdgeLength, strokeWidth, inkLevel, backgroundLevel, clutter };
 }
 
-/** Returns how much the ink and the background of two glyphs differ, as a fraction of their contrast. */
-export function getColorDifference(first: Glyph, second: Glyph): number {
-    const contrast = Math.abs(first.backgroundLevel - first.inkLevel + second.backgroundLevel - second.inkLevel) / 2;
-    return (Math.abs(first.inkLevel - second.inkLevel) + Math.abs(first.backgroundLevel - second.backgroundLevel)) / contrast;
-}
-
 /** Finds dark and light glyphs in one pyramid level, whose pixels are `pixelSize` times those of `fullImage`. */
 export function findGlyphs(image: GrayImage, pixelSize: number, fullImage: GrayImage): Glyph[] {
     const windows = measureWindows(image);
     const level = { width: image.width, pixelSize, windows, classes: classifyPixels(image, windows) };
     const unvisited = level.classes.slice();
     const components: Component[] = [];
+    // An imported constant is a getter call, which is too slow for every pixel.
+    const flatClass = FLAT;
     for (let index = 0; index < unvisited.length; index++) {
-        if (unvisited[index]) {
+        if (unvisited[index] > flatClass) {
             components.push(fillComponent(level, unvisited, index));
         }
     }

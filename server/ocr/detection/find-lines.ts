@@ -2,6 +2,7 @@ import { median, sum } from 'simple-statistics';
 import { getHeight, getHorizontalOverlap, getWidth, TextFrame } from '../geometry';
 import type { ImagePyramid } from '../gray-image';
 import { chainGlyphs, type GlyphChain } from './chain-glyphs';
+import { haveSameColors, haveSimilarStrokes } from './compare-glyphs';
 import { findGlyphs, type Glyph } from './find-glyphs';
 import { getBaselineSlope, getBaselineY } from './fit-baseline';
 import { mergeLines } from './merge-lines';
@@ -21,7 +22,7 @@ const MAX_COVERED_FRACTION = 0.5;
 /** A line is found in up to this many layers. */
 const CHAINS_PER_LINE = 4;
 /** Lengths are multiples of the line's ascent. */
-const PLAIN_WORD = { maxLetterCount: 4, maxGap: 3, minHeight: 0.65, maxHeight: 1.15, maxBaselineOffset: 0.15 };
+const PLAIN_WORD = { maxLetterCount: 4, maxGap: 40, minHeight: 0.65, maxHeight: 1.15, maxBaselineOffset: 0.15 };
 const SKEW_SAMPLE_COUNT = 9;
 
 export function findGlyphLayers(pyramid: ImagePyramid): GlyphLayer[] {
@@ -32,9 +33,10 @@ export function findGlyphLayers(pyramid: ImagePyramid): GlyphLayer[] {
     });
 }
 
-/** Returns whether `chain` stands on the baseline just before or after `line`. Words such as "I", "it" and "1" have only plain shapes. */
+/** Returns whether `chain` stands in the row of `line`, in the same type. Words such as "I", "it" and "7" have only plain shapes. */
 function isPlainWordOf(line: TextLine, { letters, band }: GlyphChain): boolean {
     const gap = -getHorizontalOverlap(line, band);
+    const nearestGlyph = band.left < line.left ? line.firstGlyph : line.lastGlyph;
     const relativeHeight = getHeight(band) / line.ascent;
     return (
         gap > 0 &&
@@ -42,7 +44,9 @@ function isPlainWordOf(line: TextLine, { letters, band }: GlyphChain): boolean {
         letters.length <= PLAIN_WORD.maxLetterCount &&
         relativeHeight > PLAIN_WORD.minHeight &&
         relativeHeight < PLAIN_WORD.maxHeight &&
-        Math.abs(band.bottom - getBaselineY(line.baseline, band.left)) < PLAIN_WORD.maxBaselineOffset * line.ascent
+        Math.abs(band.bottom - getBaselineY(line.baseline, band.left)) < PLAIN_WORD.maxBaselineOffset * line.ascent &&
+        haveSameColors(nearestGlyph, letters[0].glyph) &&
+        haveSimilarStrokes(nearestGlyph, letters[0].glyph)
     );
 }
 
@@ -62,7 +66,9 @@ export function findLines(layers: GlyphLayer[], frame: TextFrame, maxCount: numb
         .sort((first, second) => second.score - first.score)
         .slice(0, CHAINS_PER_LINE * maxCount)
         .forEach(({ chain }) => addUnlessCovered(chain));
-    chains.filter(chain => lines.some(line => isPlainWordOf(line, chain))).forEach(addUnlessCovered);
+    chains
+        .filter(chain => lines.some(line => chain.band.bottom > line.top && chain.band.top < line.bottom && isPlainWordOf(line, chain)))
+        .forEach(addUnlessCovered);
     return mergeLines(lines).slice(0, maxCount);
 }
 

@@ -1,6 +1,7 @@
-import { getHeight, getWidth, type Bounds } from '../geometry';
-import { MAX_COLOR_DIFFERENCE } from './chain-glyphs';
-import { getColorDifference, type Glyph } from './find-glyphs';
+import { getHeight, getHorizontalOverlap, getWidth, type Bounds } from '../geometry';
+import { haveSameColors } from './compare-glyphs';
+import type { Glyph } from './find-glyphs';
+import { getBaselineY } from './fit-baseline';
 import type { TextLine } from './text-line';
 
 /** These limits are multiples of the line's ascent. The elevation is that of the bullet's center above the baseline. */
@@ -33,9 +34,14 @@ export function markBullets(lines: TextLine[], allGlyphs: Glyph[]): TextLine[] {
     }
     const glyphs = allGlyphs.filter(glyph => glyph.complexity <= MAX_COMPLEXITY);
     const glyphBounds = glyphs.map(glyph => lines[0].frame.measureBounds(glyph.outline));
+    const isInsideText = (bounds: Bounds): boolean =>
+        lines.some(
+            line =>
+                getHorizontalOverlap(line, bounds) > 0 && Math.abs(getBaselineY(line.baseline, bounds.left) - bounds.bottom) < line.ascent,
+        );
     const items = lines.filter(line =>
-        glyphs.some(
-            (glyph, index) => isBulletOf(line, glyphBounds[index]) && getColorDifference(glyph, line.firstGlyph) <= MAX_COLOR_DIFFERENCE,
+        glyphBounds.some(
+            (bounds, index) => isBulletOf(line, bounds) && haveSameColors(glyphs[index], line.firstGlyph) && !isInsideText(bounds),
         ),
     );
     return lines.map(line => ({

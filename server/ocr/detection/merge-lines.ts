@@ -1,6 +1,5 @@
 import { getWidth, mergeBounds } from '../geometry';
-import { MAX_COLOR_DIFFERENCE } from './chain-glyphs';
-import { getColorDifference } from './find-glyphs';
+import { haveSameColors } from './compare-glyphs';
 import { getBaselineY } from './fit-baseline';
 import type { TextLine } from './text-line';
 
@@ -31,8 +30,7 @@ function isContinuation(line: TextLine, next: TextLine): boolean {
 
 /** Parts in different colors are text on both sides of a shadow's edge, or else text and the leaves beside its sign. */
 function isSameSurface(line: TextLine, next: TextLine): boolean {
-    const hasSameColors = getColorDifference(line.lastGlyph, next.firstGlyph) <= MAX_COLOR_DIFFERENCE;
-    return hasSameColors || Math.min(line.letterScore, next.letterScore) >= MIN_LETTER_SCORE;
+    return haveSameColors(line.lastGlyph, next.firstGlyph) || Math.min(line.letterScore, next.letterScore) >= MIN_LETTER_SCORE;
 }
 
 /** Returns whether the gap between two parts of a row is a space, which justified text stretches, and not the gutter of two columns. */

@@ -1,7 +1,7 @@
 import { sum } from 'simple-statistics';
 import { getHeight } from '../geometry';
 import type { FramedGlyph, GlyphChain } from './chain-glyphs';
-import { getColorDifference } from './find-glyphs';
+import { getColorDifference } from './compare-glyphs';
 
 /** Each measure scores 1 at its `text` value and 0 at its `noise` value. */
 const COMPLEXITY = { text: 1.35, noise: 1.05 };

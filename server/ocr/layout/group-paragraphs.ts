@@ -1,4 +1,3 @@
-import { quantile } from 'simple-statistics';
 import { getHeight, getHorizontalOverlap, getWidth, mergeBounds, type Bounds } from '../geometry';
 import type { Row } from './rows';
 
@@ -13,7 +12,6 @@ const MAX_INDENT = 5;
 const MAX_HEIGHT_RATIO = { withinSentence: 1.6, other: 1.3 };
 /** A pitch this much larger than that of nearby rows is a paragraph break. */
 const MAX_PITCH_RATIO = 1.25;
-const USUAL_PITCH_QUANTILE = 0.3;
 const NEARBY_ROW_COUNT = 4;
 
 function findRowAbove(row: Row, rows: Row[]): Row | undefined {
@@ -51,7 +49,8 @@ function startsParagraph(stack: Row[], index: number): boolean {
     const [above, row, below] = [stack[index - 1], stack[index], stack.at(index + 1)];
     const nearbyRows = stack.slice(Math.max(0, index - NEARBY_ROW_COUNT), index + NEARBY_ROW_COUNT);
     const pitches = nearbyRows.slice(1).map((nearbyRow, rowIndex) => nearbyRow.bottom - nearbyRows[rowIndex].bottom);
-    const hasSpaceAbove = row.bottom - above.bottom > MAX_PITCH_RATIO * quantile(pitches, USUAL_PITCH_QUANTILE);
+    const usualPitch = pitches.sort((first, second) => first - second)[Math.floor((pitches.length - 1) / 3)];
+    const hasSpaceAbove = row.bottom - above.bottom > MAX_PITCH_RATIO * usualPitch;
     const indent = (row.left - Math.max(above.left, below?.left ?? row.left)) / getHeight(row);
     const isIndented = indent >= MIN_INDENT && indent <= MAX_INDENT && /[.!?:]["”]?$/.test(above.text);
     return hasSpaceAbove || isIndented || row.hasValue;
