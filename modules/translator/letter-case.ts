@@ -7,6 +7,7 @@ const INITIAL_LETTER = /^((?:[^\p{L}\d]*['’][stnk][ -])?[^\p{L}\d]*)(ij|IJ|Ij|
 const FIXED_CAPITAL = /^(?:I$|(?!IJ\p{Ll})\p{Lu}\p{Ll}*[\p{Lu}\d])/u;
 const ENGLISH_PROPER_NOUN =
     /^(?:(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|January|February|March|April|June|July|August|(?:Septem|Octo|Novem|Decem)ber|Dutch|English|Flemish|French|German|Netherlands|Christmas|Easter)$/;
+const CAPITALIZED_START = /^(?!Ij)[A-Z]/;
 const FIRST_WORD = /[\p{L}\d]+/u;
 const WORD = /[\p{L}\d]+/gu;
 
@@ -28,6 +29,9 @@ export function getInitialCase(text: string): 'lower' | 'upper' | undefined {
 }
 
 export function capitalizeInitial(text: string): string {
+    if (CAPITALIZED_START.test(text)) {
+        return text;
+    }
     return text.replace(INITIAL_LETTER, (_, prefix: string, letter: string) => prefix + letter.toUpperCase());
 }
 

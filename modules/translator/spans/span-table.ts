@@ -21,6 +21,7 @@ export class SpanTable {
     private readonly placeholderPattern: RegExp = /ZX(\d+)/g;
     private readonly prefix: string = 'ZX';
 
+    /** Lengthens the prefix until `sentence` does not contain it, so that no text of the user reads as a placeholder. */
     constructor(sentence: string) {
         while (sentence.toUpperCase().includes(this.prefix)) {
             this.prefix += 'Q';
@@ -83,6 +84,9 @@ export class SpanTable {
     }
 
     private replacePlaceholders(maskedText: string, getText: (span: ProtectedSpan) => string | undefined): string {
+        if (this.spans.length === 0) {
+            return maskedText;
+        }
         return maskedText.replace(this.placeholderPattern, (placeholder, number: string) => {
             const span = this.spans[Number(number) - 1];
             return (span && getText(span)) ?? placeholder;

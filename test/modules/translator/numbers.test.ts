@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { rewriteDutchUnits } from '~/modules/translator/numbers/dutch-units';
 import { findLostNumbers } from '~/modules/translator/numbers/number-check';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { TranslateRequest } from '~/modules/api/schemas/translate';
 import type { Language } from '~/modules/language';
 import type { ModelInput } from '~/modules/translator/neural/model-input';
