@@ -30,7 +30,6 @@ export function ImageJobRunner(): ReactNode {
     const isOnline = useIsOnline();
     const pathname = usePathname();
 
-    // Only a change starts a run: NetInfo also notifies its listeners each time that a run checks the connection.
     useEffect(() => void imageJobs.runJobs(), [imageJobs, isOnline]);
 
     useEffect(() => {

@@ -68,7 +68,8 @@ export function BlockRow({
                 <View className="flex-row items-center pb-2 pl-3.5 pr-2.5">
                     <View className="flex-1 items-start">
                         <Button
-                            label={t('correct.action')}
+                            label={t('correct.shortAction')}
+                            aria-label={t('correct.action')}
                             icon="create-outline"
                             variant="card"
                             size="md"

@@ -11,8 +11,8 @@ import { PageImage } from './page-image';
 
 const MAX_MARK_PADDING = 6;
 const NUMBER_SIZE = 18;
-/** With more marks their numbers would cover each other, so only the selected one has its number. */
-const MAX_NUMBERED_MARK_COUNT = 10;
+/** The fraction of the photo's height that the numbers may fill. Beyond it, only the selected mark has its number. */
+const MAX_NUMBERS_FRACTION = 0.7;
 
 interface BlockMarkProps {
     box: Box;
@@ -76,7 +76,9 @@ export function MarkedPhoto({ page, selectedIndex, onSelect }: MarkedPhotoProps)
                     <PageImage page={page} frame={layout.photo} />
                     {layout.marks.map((box, index) => {
                         const isSelected = index === selectedIndex;
-                        const hasNumber = layout.marks.length > 1 && (isSelected || layout.marks.length <= MAX_NUMBERED_MARK_COUNT);
+                        const hasNumber =
+                            layout.marks.length > 1 &&
+                            (isSelected || layout.marks.length * NUMBER_SIZE <= MAX_NUMBERS_FRACTION * viewport.height);
                         return (
                             <BlockMark
                                 key={index}

@@ -9,7 +9,15 @@ import type { TextLine } from './detection/text-line';
 import { TextFrame } from './geometry';
 import type { ImagePyramid } from './gray-image';
 import { buildBlocks } from './layout/build-blocks';
-import { countCharacters, createRecognizedLine, isCertainText, isNeighbor, removeNoise, type RecognizedLine } from './remove-noise';
+import {
+    countCharacters,
+    createRecognizedLine,
+    isCertainText,
+    isNeighbor,
+    removeNoise,
+    scoreReading,
+    type RecognizedLine,
+} from './remove-noise';
 import type { WordReader } from './word-reader';
 
 type ReadLine = (line: TextLine, stretch?: number) => Promise<RecognizedLine>;
@@ -29,8 +37,6 @@ const SAMPLE_LINE_WIDTH = 14;
 const MIN_SAMPLE_LINE_LENGTH = 3;
 /** Text that is upside down or sideways does not reach this score. */
 const CONCLUSIVE_SAMPLE_SCORE = 14;
-/** Makes a character with a confidence of 95 count three times as much as one with 72. */
-const CONFIDENCE_EXPONENT = 4;
 const MAX_LINE_COUNT = 600;
 const BATCH_SIZE = 18;
 /** The condensed and tightly spaced type of signs reads better when it is widened. */
@@ -42,7 +48,7 @@ async function readSample(layers: GlyphLayer[], rotation: Rotation, readLine: Re
         readLine({ ...line, right: Math.min(line.right, line.left + SAMPLE_LINE_WIDTH * line.ascent) }),
     );
     const lines = (await Promise.all(readings)).filter(line => countCharacters(line.text) >= MIN_SAMPLE_LINE_LENGTH);
-    const score = sum(lines.map(line => countCharacters(line.text) * (line.confidence / 100) ** CONFIDENCE_EXPONENT));
+    const score = sum(lines.map(scoreReading));
     return {
         rotation,
         frame,

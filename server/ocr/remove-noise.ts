@@ -10,6 +10,8 @@ export interface RecognizedLine extends TextLine {
     confidence: number;
 }
 
+/** Makes a character with a confidence of 95 count three times as much as one with 72. */
+const CONFIDENCE_EXPONENT = 4;
 const MIN_LINE_CONFIDENCE = 55;
 /** A name or a reference number has a low confidence because it is in no dictionary, so its shape counts too. */
 const TEXT_SHAPE = { minLength: 6, minLetterScore: 0.35, minConfidence: 25 };
@@ -31,6 +33,10 @@ const MAX_OVERLAP_FRACTION = 0.4;
 
 export function countCharacters(text: string): number {
     return text.match(/[\p{L}\d]/gu)?.length ?? 0;
+}
+
+export function scoreReading({ text, confidence }: RecognizedLine): number {
+    return countCharacters(text) * (confidence / 100) ** CONFIDENCE_EXPONENT;
 }
 
 function isSpeck({ text, confidence }: Word): boolean {
@@ -78,7 +84,7 @@ export function isNeighbor(first: TextLine, second: TextLine, lighting: 'same' |
     );
 }
 
-/** Keeps certain text and the plausible text near it. Of two readings of one area, it keeps the longer. */
+/** Keeps certain text and the plausible text near it. Of two readings of one area, it keeps the better. */
 export function removeNoise(lines: RecognizedLine[]): RecognizedLine[] {
     const certainLines = lines.filter(isCertainText);
     const candidates = lines
@@ -87,7 +93,7 @@ export function removeNoise(lines: RecognizedLine[]): RecognizedLine[] {
             const lighting = isDoubtful(line) ? 'same' : 'any';
             return certainLines.some(other => isNeighbor(line, other, lighting));
         })
-        .sort((first, second) => second.confidence * second.text.length - first.confidence * first.text.length);
+        .sort((first, second) => scoreReading(second) - scoreReading(first));
     const keptLines: RecognizedLine[] = [];
     for (const line of candidates) {
         if (

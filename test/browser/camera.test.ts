@@ -55,7 +55,7 @@ describeInBrowser([NEEDS_RESOURCES], 'camera', () => {
         const page = await openCameraOn(letter.image);
         await page.getByRole('radio', { name: 'Document' }).click();
         await page.getByRole('button', { name: 'Take photo' }).click();
-        await page.getByRole('button', { name: 'Share PDF' }).waitFor({ timeout: 60_000 });
+        await page.getByRole('button', { name: 'Copy' }).waitFor({ timeout: 60_000 });
 
         const history = await readRecords(page, 'history');
         expect(history).toMatchObject([{ mode: 'document', sourceLang: 'nl', resultText: expect.stringMatching(/\n\nDear .*,\n\n/) }]);
@@ -75,7 +75,7 @@ describeInBrowser([NEEDS_RESOURCES], 'camera', () => {
         expect(await readRecords(page, 'image-jobs')).toMatchObject([{ status: 'pending' }]);
 
         await setAirplaneMode(page, false);
-        await page.getByRole('button', { name: 'New photo' }).waitFor();
+        await page.getByRole('button', { name: 'Copy' }).waitFor();
         expect(await readRecords(page, 'image-jobs')).toMatchObject([{ status: 'done', recognizedText: SIGN_TEXT }]);
         expect(await readRecords(page, 'history')).toMatchObject([{ mode: 'image', resultText: expect.stringMatching(SIGN_TRANSLATION) }]);
     });
@@ -86,7 +86,7 @@ describeInBrowser([NEEDS_RESOURCES], 'camera', () => {
         expect(await findAccessibilityViolations(page)).toEqual([]);
 
         await page.getByRole('button', { name: 'Take photo' }).click();
-        await page.getByRole('button', { name: 'New photo' }).waitFor();
+        await page.getByRole('button', { name: 'Copy' }).waitFor();
         expect(await findAccessibilityViolations(page)).toEqual([]);
     });
 });

@@ -21,6 +21,7 @@ const BAND_LETTER_COUNT = 4;
 /** These limits are multiples of the band's height. */
 const MAX_GAP = 1.3;
 const MAX_LETTER_GAP = 0.4;
+const MAX_ENCLOSURE = 0.1;
 const MAX_MARK_GAP = 0.8;
 const MIN_LETTER_HEIGHT = 0.42;
 const MAX_LETTER_HEIGHT = 2.1;
@@ -57,12 +58,15 @@ function isNextLetter({ band, letters }: GlyphChain, candidate: FramedGlyph): bo
     const previous = letters[letters.length - 1];
     const bandHeight = getHeight(band);
     const height = getHeight(candidate);
+    // The frame of a button or a table cell is not the first letter of the text inside it.
+    const isEnclosed = candidate.right < previous.right - MAX_ENCLOSURE * bandHeight;
     // At the edge of a shadow the colors change within a word.
     const isInWord = candidate.left - previous.right <= MAX_LETTER_GAP * Math.min(bandHeight, height);
     return (
         height >= MIN_LETTER_HEIGHT * bandHeight &&
         height <= MAX_LETTER_HEIGHT * bandHeight &&
         getVerticalOverlap(band, candidate) >= MIN_OVERLAP_FRACTION * Math.min(bandHeight, height) &&
+        !isEnclosed &&
         !isPictogram(candidate) &&
         haveSimilarStrokes(previous.glyph, candidate.glyph) &&
         (isInWord || (height <= MAX_INITIAL_HEIGHT * bandHeight && haveSameColors(previous.glyph, candidate.glyph)))
