@@ -8,6 +8,7 @@ import { buildPatternIndex } from './pattern-index';
 import { getReplacements, type Replacement } from './replacements';
 import { type TokenizedSentence, tokenizeText } from './tokenize';
 
+/** Punctuation after which a capital letter starts a new phrase and does not mark a name. */
 const PHRASE_OPENER = /[.:!?•–—-] $/;
 
 export interface GlossaryPiece {
@@ -102,6 +103,7 @@ export function createGlossaryFactory(data: GlossaryData, language: Language): (
 
     return wholeText => {
         const getSupportDistance = createContextResolver(wholeText, getCues);
+        // Callers ask both methods about each sentence.
         const piecesBySentence = new Map<string, GlossaryPiece[]>();
 
         function findPieces(text: string): GlossaryPiece[] {

@@ -28,7 +28,7 @@ function isPartOfCompound({ firstIndex, lastIndex }: Match, { text, tokens }: To
 
 function getCharacterRange(match: Match, { text, tokens }: TokenizedSentence): { start: number; end: number } {
     const { end } = tokens[match.lastIndex];
-    const endsSentence = match.firstIndex > 0 && end === text.trimEnd().length - 1;
+    const endsSentence = end === text.trimEnd().length - 1;
     const includesPeriod = match.pattern.isAbbreviation && text[end] === '.' && !endsSentence;
     return { start: tokens[match.firstIndex].start, end: includesPeriod ? end + 1 : end };
 }
@@ -82,14 +82,9 @@ function getRewriteReplacements(match: Match, rewrite: string, sentence: Tokeniz
     ];
 }
 
-/** The replacements that the entry of `match` prescribes at the match's position. There are none when the position is out of its scope. */
-export function getReplacements(match: Match, sentence: TokenizedSentence, grammar: Grammar): Replacement[] {
+/** Uses the entry's template for the narrowest scope that the match fills: the segment, a clause, or anywhere. */
+function getReplacementsForScope(match: Match, sentence: TokenizedSentence, grammar: Grammar): Replacement[] {
     const { segment, clause, rewrite } = match.entry;
-    const range = getCharacterRange(match, sentence);
-    const lacksQuestionMark = match.pattern.requiresQuestion && !sentence.text.includes('?', range.end);
-    if (lacksQuestionMark || SIGNIFICANT_SYMBOL.test(sentence.text.slice(range.start, range.end))) {
-        return [];
-    }
     if (segment !== undefined && coversSegment(match, sentence.tokens)) {
         return [getClauseReplacement(match, segment, sentence, grammar)];
     }
@@ -102,4 +97,13 @@ export function getReplacements(match: Match, sentence: TokenizedSentence, gramm
     return rewrite === undefined
         ? getTermReplacements(match, sentence, grammar)
         : getRewriteReplacements(match, rewrite, sentence, grammar);
+}
+
+/** The replacements that the entry of `match` prescribes. There are none when the entry does not apply at the match's position. */
+export function getReplacements(match: Match, sentence: TokenizedSentence, grammar: Grammar): Replacement[] {
+    if (match.pattern.requiresQuestion && !sentence.text.includes('?', sentence.tokens[match.lastIndex].end)) {
+        return [];
+    }
+    const replacements = getReplacementsForScope(match, sentence, grammar);
+    return replacements.some(({ start, end }) => SIGNIFICANT_SYMBOL.test(sentence.text.slice(start, end))) ? [] : replacements;
 }

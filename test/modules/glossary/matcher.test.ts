@@ -113,6 +113,7 @@ describe('text that is left unchanged', () => {
         ['an acronym after its expansion', { source: 'bsn', term: 'number (BSN)' }, 'Uw nummer (BSN)'],
         ['a lower-case spelling of a pattern in capitals', { source: 'DUO', term: 'agency (DUO)' }, 'Het duo zingt.'],
         ['a phrase with an emoji between its words', { source: 'helaas pindakaas', clause: 'too bad' }, 'Helaas 🥜 pindakaas'],
+        ['a phrase with an emoji before its courtesy word', { source: 'duwen', segment: 'push' }, 'Duwen 🙏 aub'],
         ['a statement, for a question pattern', { source: 'gaat het?', segment: 'are you okay' }, 'Gaat het.'],
         ['a clause that continues after $', { source: 'patat met$', term: 'fries' }, 'Patat met saus'],
         ['a clause that starts before ^', { source: '^fruit', rewrite: 'bak' }, 'Vers fruit'],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createGlossary, GLOSSARY_DATA } from '~/modules/translator/glossary/glossary';
 import { createGlossaryFactory } from '~/modules/translator/glossary/glossary-factory';
