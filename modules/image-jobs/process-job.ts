@@ -3,10 +3,9 @@ import type { OcrResponse } from '~/modules/api/schemas/ocr';
 import { hasErrorCode } from '~/modules/api/service-error';
 import type { TranslationService } from '~/modules/api/translation-service';
 import type { FileStore } from '~/modules/device/file-store';
-import { getOtherLanguage } from '~/modules/language';
-import { detectLanguage } from '~/modules/translator/detect-language';
 import { assignTranslation, updatePage, type ImageJob, type JobError } from './image-job';
 import type { ImageJobRepository } from './image-job-repository';
+import { translateRecognizedText } from './translate-recognized-text';
 
 export interface JobDependencies {
     repository: ImageJobRepository;
@@ -78,10 +77,8 @@ export async function processJob(initialJob: ImageJob, dependencies: JobDependen
     }
 
     const text = job.recognizedText || failJob('no_text');
-    const source = (job.isDirectionChosen ? undefined : detectLanguage(text)) ?? job.sourceLang;
-    const translation = translate({ text, source, target: getOtherLanguage(source) }, { signal });
-    const outcome = await translation.catch(() => failJob('translation_failed'));
-    await saveJob(assignTranslation({ ...job, sourceLang: source }, outcome.result));
+    const outcome = await translateRecognizedText(text, job, translate, signal).catch(() => failJob('translation_failed'));
+    await saveJob(assignTranslation({ ...job, sourceLang: outcome.sourceLang }, outcome.result));
 
     const translationId = await repository.saveTranslation(job, outcome);
     await saveJob({ ...job, translationId, status: 'done' });

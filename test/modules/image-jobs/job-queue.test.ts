@@ -36,6 +36,15 @@ test('the direction follows the recognized text', async () => {
     expect(job.sourceLang).toBe('en');
 });
 
+test.each([
+    ['EXIT', 'UITGANG', 'en'],
+    ['Prinsengracht', 'Prinsengracht', 'nl'],
+])('the unclear text %s, which is %s in Dutch, is translated from %s', async (text, dutchText, expected) => {
+    const { capturePhoto, translateOnline } = setUpJobs();
+    translateOnline.mockImplementation(async ({ target }) => ({ result: target === 'nl' ? dutchText : text, engine: 'neural' }));
+    expect(await capturePhoto(text)).toMatchObject({ sourceLang: expected });
+});
+
 test('each block of a document over 5,000 characters gets its own translation', async () => {
     const { capturePhoto, translateOnline } = setUpJobs();
     const paragraphs = Array.from({ length: 200 }, (_, index) => `Dit is alinea ${index} van een heel lange brief.`);

@@ -22,6 +22,7 @@ async function recognizeBlocks(...columns: PositionedText[][]) {
 test.each([
     [['Fietsen worden', 'verwijderd'], 'Fietsen worden verwijderd'],
     [['VERBODEN', 'TOEGANG'], 'VERBODEN TOEGANG'],
+    [['VERBODEN', 'TE', 'ZWEMMEN'], 'VERBODEN TE ZWEMMEN'],
     [
         ['Wij sturen de brief volgende week door naar de', 'Belastingdienst in Heerlen'],
         'Wij sturen de brief volgende week door naar de Belastingdienst in Heerlen',
@@ -35,6 +36,8 @@ test.each([
     ['an address', ['Mevrouw A. Smit', 'Kerkstraat 14', '3511 AB Utrecht']],
     ['a signpost', ['CENTRUM', 'STATION', 'ZIEKENHUIS']],
     ['two notices', ['Let op!', 'Gladde vloer']],
+    ['two notices in capitals', ['NO ENTRY', 'STAFF ONLY']],
+    ['a closing', ['Met vriendelijke groet,', 'Afdeling Klantenservice']],
     ['a bulleted list', ['Neem mee:', '• een paspoort', '• een pasfoto']],
 ])('keeps the lines of %s apart', async (_name, lines) => {
     expect(await recognizeBlocks(stackLines(100, 100, lines))).toEqual([lines.join('\n')]);
