@@ -62,7 +62,7 @@ async function splitIntoParts(reader: ShardReader, text: string, partCount: numb
 export async function splitCompound(reader: ShardReader, word: string): Promise<CompoundPart[] | undefined> {
     const spelling = normalizeSpelling(word);
     for (let partCount = 2; partCount <= MAX_PART_COUNT && spelling.length <= MAX_WORD_LENGTH; partCount++) {
-        const parts = await splitIntoParts(reader, spelling, partCount, HEAD_PARTS_OF_SPEECH);
+        const parts = await splitIntoParts(reader, spelling, partCount);
         if (parts) {
             return parts;
         }

@@ -6,8 +6,8 @@ import { splitPunctuation } from './lookup-keys';
 import type { ShardReader } from './shard-reader';
 import { isSingleWord } from './single-word';
 
-/** The marks of a handle, hashtag, path or file extension, which is not a word to translate. */
-const IDENTIFIER_PREFIX = /[@#/\\_.]$/;
+/** Marks that belong to what follows them: a handle, a hashtag, a path, a file extension, or a clitic such as "'t". */
+const ATTACHED_PREFIX = /[@#/\\_.'’]$/;
 
 /** "US" and "WHO" are not "us" and "who". */
 const POSSIBLE_ACRONYM = /^[A-Z]{2,3}$/;
@@ -16,7 +16,7 @@ const POSSIBLE_ACRONYM = /^[A-Z]{2,3}$/;
 export async function translateWord(reader: ShardReader, { text, source, formality }: TranslateRequest): Promise<string | undefined> {
     const { leading, content, trailing } = splitPunctuation(text);
     const match =
-        isSingleWord(text) && !IDENTIFIER_PREFIX.test(leading) && !POSSIBLE_ACRONYM.test(content)
+        isSingleWord(text) && !ATTACHED_PREFIX.test(leading) && !POSSIBLE_ACRONYM.test(content)
             ? await findWord(reader, content, source)
             : undefined;
     if (!match?.isClear) {

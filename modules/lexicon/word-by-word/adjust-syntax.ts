@@ -1,6 +1,6 @@
 import type { Language } from '~/modules/language';
 import { findPerson } from './apply-agreement';
-import type { GlossedUnit } from './choose-glosses';
+import { DUTCH_SUBJECT_PRONOUN, type GlossedUnit } from './choose-glosses';
 
 /** The translation that a function word has in one context. An empty translation drops the word. */
 interface ContextRule {
@@ -14,7 +14,8 @@ function isVerb(unit: GlossedUnit | undefined): boolean {
 }
 
 function isPluralVerb(unit: GlossedUnit | undefined): boolean {
-    return isVerb(unit) && /^\S+(?<!\bka|\bko|bego|\bwo)n\b/.test(unit?.spelling ?? '');
+    const [verb] = (unit?.spelling ?? '').split(' ');
+    return isVerb(unit) && verb.endsWith('n') && !['kan', 'kon', 'begon', 'won'].includes(verb);
 }
 
 function isName(unit: GlossedUnit | undefined): boolean {
@@ -53,7 +54,7 @@ function applyContextRules(units: GlossedUnit[], lang: Language): GlossedUnit[] 
 /** Returns the units that replace `first`, `second` and `third`, where the languages order a verb and its neighbors differently. */
 function reorderVerb([first, second, third]: GlossedUnit[], lang: Language, isQuestion: boolean): GlossedUnit[] | undefined {
     if (lang === 'nl') {
-        const isInverted = isVerb(first) && /^(?:ik|jij|hij|we|wij)$/.test(second.spelling);
+        const isInverted = isVerb(first) && DUTCH_SUBJECT_PRONOUN.test(second.spelling);
         return isInverted && !isQuestion ? [second, first] : undefined;
     }
     // Dutch has no auxiliary "do": "don't know" is "weet niet", and "do you know" is "weet je".

@@ -11,6 +11,9 @@ export interface GlossedUnit extends Unit {
     gloss?: Gloss;
 }
 
+/** The pronouns that cannot also be an object. */
+export const DUTCH_SUBJECT_PRONOUN = /^(?:ik|jij|hij|we|wij)$/;
+
 const NOMINAL_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'adjective', 'numeral'];
 
 /** After these, "to" is a preposition: "go to work". */
@@ -28,20 +31,22 @@ function startsWithDeterminer(unit: Unit | undefined): boolean {
     return unit?.separator === ' ' && ['determiner', 'numeral'].includes(unit.glosses[0]?.[1]);
 }
 
+function followsInfinitiveMarker(unit: Unit, preceding: GlossedUnit[], lang: Language): boolean {
+    const marker = preceding.at(-1)?.spelling;
+    return lang === 'en'
+        ? marker === 'to' && !MOTION_VERB.test(preceding.at(-2)?.spelling ?? '')
+        : marker === 'te' && unit.source.endsWith('n');
+}
+
 function chooseByContext(unit: Unit, preceding: GlossedUnit[], next: Unit | undefined, lang: Language): Gloss | undefined {
     const neighbor = unit.separator === ' ' ? preceding.at(-1) : undefined;
     const context = neighbor?.gloss?.[1] === 'determiner' ? 'nominal' : detectWordContext(neighbor?.spelling ?? '', lang);
-    const followsInfinitiveMarker =
-        lang === 'en'
-            ? neighbor?.spelling === 'to' && !MOTION_VERB.test(preceding.at(-2)?.spelling ?? '')
-            : neighbor?.spelling === 'te' && unit.source.endsWith('n');
+    const precedesDutchSubject = lang === 'nl' && next?.separator === ' ' && DUTCH_SUBJECT_PRONOUN.test(next.source);
+    // The first applicable preference that the word has a gloss for decides.
     const preferences: [isApplicable: boolean, partsOfSpeech: PartOfSpeech[]][] = [
         [context === 'verbal', ['verb', 'adverb']],
-        [
-            lang === 'nl' && next?.separator === ' ' && /^(?:ik|jij|hij|we|wij)$/.test(next.source),
-            ['verb', 'adverb', 'conjunction', 'pronoun'],
-        ],
-        [followsInfinitiveMarker, ['verb', 'determiner', 'pronoun']],
+        [precedesDutchSubject, ['verb', 'adverb', 'conjunction', 'pronoun']],
+        [neighbor !== undefined && followsInfinitiveMarker(unit, preceding, lang), ['verb', 'determiner', 'pronoun']],
         [startsNounPhrase(next) && neighbor?.gloss?.[1] !== 'noun', ['determiner']],
         [context === 'nominal', [...NOMINAL_PARTS_OF_SPEECH, 'pronoun', 'determiner']],
         [startsWithDeterminer(next), ['preposition', 'verb', 'conjunction', 'pronoun']],

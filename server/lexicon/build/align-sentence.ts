@@ -1,5 +1,5 @@
 import { findWords } from '~/modules/lexicon/lookup-keys';
-import type { ByLanguage, Link, SentencePair } from './build-types';
+import type { ByLanguage, Link, Reading, SentencePair } from './build-types';
 import { groupBy, sortByScore } from './collections';
 import type { FindSpans, Span } from './find-spans';
 import { getWordClass } from './link-properties';
@@ -29,14 +29,20 @@ function findOwner(owners: Map<number, WordMatch>, span: Span): WordMatch | unde
     return owners.get(span.wordIndexes.find(index => owners.has(index)) ?? -1);
 }
 
-function createMatch(link: Link, en: Span, nl: Span): WordMatch {
-    const hasSameNumber = (en.reading.inflection === 'plural') === (nl.reading.inflection === 'plural');
-    return { link, spans: { en, nl }, fit: en.contextFit + nl.contextFit - (hasSameNumber ? 0 : 1) };
+function haveConflictingInflections({ inflection: english }: Reading, { inflection: dutch }: Reading): boolean {
+    return (english === 'plural') !== (dutch === 'plural') || (english === 'thirdPerson' && dutch === 'base');
 }
 
-/** The longer match wins, then the better fit, then the pair that the dictionaries support more. */
-function scoreMatch({ link, spans, fit }: WordMatch): number {
-    return 1000 * (spans.en.wordIndexes.length + spans.nl.wordIndexes.length) + 100 * fit + link.weights.en + link.weights.nl;
+function createMatch(link: Link, en: Span, nl: Span): WordMatch {
+    const isContradicted = en.contextFit < 0 || nl.contextFit < 0 || haveConflictingInflections(en.reading, nl.reading);
+    return { link, spans: { en, nl }, fit: isContradicted ? -1 : en.contextFit + nl.contextFit };
+}
+
+/** The longer match wins, and then one that nothing contradicts. Among the rest, context, dictionary weight and word position decide. */
+function scoreMatch({ link, spans: { en, nl }, fit }: WordMatch): number {
+    const wordCount = en.wordIndexes.length + nl.wordIndexes.length;
+    const distance = Math.abs(en.wordIndexes[0] - nl.wordIndexes[0]);
+    return 1000 * wordCount + (fit < 0 ? -100 : 6 * fit) + link.weights.en + link.weights.nl - distance;
 }
 
 /** Finds the words of a sentence pair that the dictionary links, by competitive linking: each word is in at most one match. */
@@ -60,7 +66,7 @@ export function alignSentence(pair: SentencePair, spanFinders: ByLanguage<FindSp
             matches.push(candidate);
             candidate.spans.en.wordIndexes.forEach(index => owners.en.set(index, candidate));
             candidate.spans.nl.wordIndexes.forEach(index => owners.nl.set(index, candidate));
-        } else if (englishOwner && englishOwner === dutchOwner && englishOwner.fit === candidate.fit) {
+        } else if (englishOwner && englishOwner === dutchOwner && englishOwner.fit <= candidate.fit) {
             englishOwner.isAmbiguous ||= getWordClass(englishOwner.link) !== getWordClass(candidate.link);
         }
     }

@@ -3,9 +3,13 @@ import { getOtherLanguage, type Language } from '~/modules/language';
 import type { EntryRow, GrammarRow, SenseRow } from '~/modules/lexicon/lexicon-format';
 import type { Frequencies, Link, Paradigm, SentencePair } from './build-types';
 
+import { getTranslationShare } from './link-properties';
+
 /** The first senses get two examples, and the others one. */
 const MAIN_SENSE_COUNT = 2;
 const MAX_SHARED_WORD_RATIO = 0.5;
+/** Two frequent words that match more rarely than this are in one sentence pair by chance. */
+const MIN_TRANSLATION_SHARE = 0.03;
 
 function encodeGrammar(article: Article | undefined, paradigm: Paradigm): GrammarRow {
     const row: GrammarRow = [article ?? '', paradigm.plural ?? '', paradigm.past ?? '', paradigm.participle ?? ''];
@@ -15,9 +19,10 @@ function encodeGrammar(article: Article | undefined, paradigm: Paradigm): Gramma
 /** The rules give every English noun a plural. It is shown only where the core or the frequency list attests it: not for "aviation". */
 function getShownForms({ lexemes, coreRanks }: Link, lang: Language, englishFrequencies: Frequencies): Paradigm {
     const { paradigm } = lexemes[lang];
-    const isCountableInCore = coreRanks && lexemes.nl.paradigm.plural;
-    const isUnattested = lang === 'en' && paradigm.plural?.split(' ').some(word => !englishFrequencies.has(word.toLowerCase()));
-    return isUnattested && !isCountableInCore ? {} : paradigm;
+    const isAttested = coreRanks
+        ? Boolean(lexemes.nl.paradigm.plural)
+        : paradigm.plural?.split(' ').every(word => englishFrequencies.has(word.toLowerCase()));
+    return lang === 'en' && paradigm.plural && !isAttested ? {} : paradigm;
 }
 
 function areSimilar(left: string, right: string): boolean {
@@ -26,6 +31,9 @@ function areSimilar(left: string, right: string): boolean {
 }
 
 function chooseExamples(link: Link, senseIndex: number): SentencePair[] {
+    if (Math.max(getTranslationShare(link, 'en'), getTranslationShare(link, 'nl')) < MIN_TRANSLATION_SHARE) {
+        return [];
+    }
     const [best, ...others] = link.examples.map(example => example.pair);
     const second = senseIndex < MAIN_SENSE_COUNT && others.find(pair => !areSimilar(pair.en, best.en) && !areSimilar(pair.nl, best.nl));
     return [best, second].filter(pair => !!pair);

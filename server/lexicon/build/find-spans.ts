@@ -4,6 +4,8 @@ import { detectWordContext, type WordContext } from '~/modules/lexicon/word-cont
 import type { Reading, ReadingIndex } from './build-types';
 
 const MAX_PHRASE_WORD_COUNT = 4;
+/** At the start of a question, these precede the subject and not a verb: "Can plants feel?" */
+const OPENING_AUXILIARY = /^(?:can|could|will|would|should|must|might)$/;
 
 /** A reading of some of a sentence's words. */
 export interface Span {
@@ -69,7 +71,7 @@ export function createSpanFinder(index: ReadingIndex, lang: Language): FindSpans
         const spans: Span[] = [];
         const wordReadings = words.map(word => index.get(word));
         for (let start = 0; start < words.length; start++) {
-            const context = start > 0 ? detectWordContext(words[start - 1], lang) : undefined;
+            const context = start > (OPENING_AUXILIARY.test(words[0]) ? 1 : 0) ? detectWordContext(words[start - 1], lang) : undefined;
             for (const wordIndexes of listCandidates(words, start, secondWords.get(words[start]))) {
                 const isPhrase = wordIndexes.length > 1;
                 const spelling = isPhrase ? wordIndexes.map(wordIndex => words[wordIndex]).join(' ') : words[start];

@@ -11,6 +11,11 @@ const MIN_EVIDENCE = 1.6;
 /** A common word has many marginal senses, so each sense also needs this share of the best one's evidence, up to AMPLE_EVIDENCE. */
 const MIN_EVIDENCE_SHARE = 0.3;
 const AMPLE_EVIDENCE: ByLanguage<number> = { en: 3.4, nl: 2.9 };
+
+const CORPUS_WEIGHT = 1.5;
+/** Dutch entries list their senses by importance. English ones are in alphabetical order, so frequency has to decide more. */
+const FREQUENCY_WEIGHTS: ByLanguage<number> = { en: 0.6, nl: 0.35 };
+const MAX_LOG_FREQUENCY = 4.5;
 const RARE_WORD_PENALTY = 0.5;
 const CORE_SCORE = 1000;
 const CORE_RANK_STEP = 50;
@@ -24,13 +29,12 @@ function scoreEvidence(link: Link, lang: Language, targetFrequencies: Frequencie
     // A frequent word is a rare translation when this is a marginal sense of it: "tante" for "woman".
     const senseShare = (link.matchCount + 1) / (sumBy(links, other => other.matchCount) + 1);
     const frequency = targetFrequencies.get(lemma.toLowerCase()) ?? 0;
-    const logFrequency = Math.min(Math.log10(1 + senseShare ** 1.5 * frequency), 4.5);
+    const logFrequency = Math.min(Math.log10(1 + senseShare ** 1.5 * frequency), MAX_LOG_FREQUENCY);
     const isRare = frequency === 0 && !lemma.includes(' ');
-    // Dutch entries list their senses by importance. English ones are in alphabetical order, so frequency has to decide more.
     return (
         link.weights[lang] +
-        1.5 * Math.log2(1 + link.matchCount) +
-        (lang === 'en' ? 0.6 : 0.35) * logFrequency -
+        CORPUS_WEIGHT * Math.log2(1 + link.matchCount) +
+        FREQUENCY_WEIGHTS[lang] * logFrequency -
         (isRare ? RARE_WORD_PENALTY : 0)
     );
 }
@@ -55,8 +59,10 @@ function getVariantKey(translation: string, lang: Language): string {
         .replace(/ll/, 'l');
 }
 
-function getDuplicateKey(link: Link, target: Language): string {
-    return `${getWordClass(link)} ${getVariantKey(link.lemmas[target], target)}`;
+/** A numeral also merges with its use as a noun: "negen" and "de negen". */
+function getDuplicateKey(link: Link, links: Link[], target: Language): string {
+    const isNumeral = links.some(other => other.partOfSpeech === 'numeral' && other.lemmas[target] === link.lemmas[target]);
+    return `${isNumeral ? 'numeral' : getWordClass(link)} ${getVariantKey(link.lemmas[target], target)}`;
 }
 
 /** Returns the senses of a headword in `lang`: the most common first, without duplicates, and archaic ones last. */
@@ -68,7 +74,7 @@ export function rankSenses(links: Link[], lang: Language, targetFrequencies: Fre
     const candidates = listedLinks.map(link => ({ link, evidence: scoreEvidence(link, lang, targetFrequencies) }));
     const relativeMinimum = Math.min(MIN_EVIDENCE_SHARE * Math.max(...candidates.map(({ evidence }) => evidence)), AMPLE_EVIDENCE[lang]);
     const rankedCandidates = sortByScore(candidates, ({ link, evidence }) => scoreSense(link, lang, evidence));
-    return dedupeBy(rankedCandidates, ({ link }) => getDuplicateKey(link, getOtherLanguage(lang)))
+    return dedupeBy(rankedCandidates, ({ link }) => getDuplicateKey(link, listedLinks, getOtherLanguage(lang)))
         .filter(
             ({ link, evidence }, index) =>
                 index === 0 ||

@@ -2,15 +2,16 @@ import { getOtherLanguage, type Language } from '~/modules/language';
 import type { SentenceRow } from '~/modules/lexicon/lexicon-format';
 import { getSentenceKey } from '~/modules/lexicon/lookup-keys';
 import type { AlignedPair } from './analyze-corpus';
-import type { Link, SentencePair } from './build-types';
+import type { SentencePair } from './build-types';
 import { groupBy, sortByScore, sumBy } from './collections';
+import { getTranslationShare } from './link-properties';
 
 /** Dutch translations differ in their form of address, so several are kept. */
 const MAX_TRANSLATION_COUNTS: Record<Language, number> = { en: 1, nl: 4 };
 /** Nobody types a longer sentence exactly as the corpus has it. */
 const MAX_SENTENCE_LENGTH = 50;
-/** One sentence without quotation marks, whose final punctuation the lookup can replace with the user's. */
-const PLAIN_SENTENCE = /^[^"“”„.!?]*[\p{L}\d][.!?]?$/u;
+/** One sentence without quotation marks, whose outer punctuation the lookup can replace with the user's. */
+const PLAIN_SENTENCE = /^[\p{L}\d][^"“”„.!?]*[\p{L}\d][.!?]?$/u;
 
 const PLURAL_ADDRESS = /\b(?:you (?:all|both|guys|two)|(?:all|both) of you|yourselves)\b/i;
 const REGIONAL_DUTCH =
@@ -19,11 +20,6 @@ const MIN_TRANSLATION_SHARE = 0.02;
 
 function getKey(sentence: string): string {
     return getSentenceKey(sentence, sentence.endsWith('?'));
-}
-
-/** Returns the share of the source word's matches that have this translation. */
-function getTranslationShare(link: Link, lang: Language): number {
-    return link.matchCount / sumBy(link.lexemes[lang].links, other => other.matchCount);
 }
 
 /** Without a stored pair the model translates, so a doubtful pair is better left out. */

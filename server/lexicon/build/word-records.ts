@@ -11,6 +11,8 @@ import { rankSenses } from './rank-senses';
 import { estimateLexemeFrequencies, weighReadings, type WeightedReading } from './weigh-readings';
 
 const MAX_ENTRY_COUNT = 3;
+/** Raises the travel and administration words of the core, which are rare in subtitles, among the suggestions. */
+const CORE_FREQUENCY_BONUS = 1000;
 /** Below this share of a spelling's uses, its own entry gives way to the lemma that it is a form of: "huizen" shows "huis". */
 const MIN_HEADWORD_SHARE = 0.2;
 /** A reading below this share is too rare to mention, unless it is in the core. */
@@ -108,7 +110,7 @@ export function buildWordRecords(data: WordData): WordRecord[] {
         const entries = [shownHeadword, ...commonReadings.map(reading => headwords.get(reading.lexeme)), headword].flatMap(found =>
             found ? [found.entry] : [],
         );
-        const frequency = (frequencies[lang].get(spelling) ?? 0) + (isCore ? 1000 : 0);
+        const frequency = (frequencies[lang].get(spelling) ?? 0) + (isCore ? CORE_FREQUENCY_BONUS : 0);
         const isSuggested = shownHeadword !== undefined && isWorthSuggesting(shownHeadword.senses[0]);
         return {
             key: foldText(spelling),

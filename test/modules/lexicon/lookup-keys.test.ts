@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { filterByPrefix, findShardIndex } from '~/modules/lexicon/lexicon-format';
 import { findWords, getWordKey, splitPunctuation } from '~/modules/lexicon/lookup-keys';

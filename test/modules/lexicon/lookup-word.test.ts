@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { dictionaryEntrySchema } from '~/modules/api/schemas/dictionary';
 import { createLexicon } from '~/modules/lexicon/lexicon';

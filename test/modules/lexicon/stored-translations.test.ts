@@ -24,6 +24,7 @@ describe('translateWord', () => {
         ['a word that is another with a capital', 'May', 'en'],
         ['an acronym', 'US', 'en'],
         ['a hashtag', '#house', 'en'],
+        ['a file extension', '.app', 'en'],
         ['a compound without an entry', 'fietssleutel', 'nl'],
         ['two words', 'living room', 'en'],
     ] as const)('leaves %s to the model', async (_, text, source) => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createLexicon } from '~/modules/lexicon/lexicon';
 import { buildCoreLexiconReader } from '~/test/support/test-lexicon';

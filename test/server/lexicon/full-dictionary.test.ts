@@ -79,12 +79,13 @@ describeRequiring([NEEDS_RESOURCES], 'the dictionary built from the downloaded s
     });
 
     test.each([
-        ['bank', 'oever', /oever/],
+        ['bank', 'oever', /\bbanks? of\b/],
         ['book', 'boeken', /\bto book\b|\bbooked\b/],
-        ['watch', 'horloge', /horloge/],
+        ['plant', 'planten', /\bplant(?:ed|ing)?\b/],
+        ['watch', 'horloge', /\b(?:the|a|my|this) watch\b/i],
     ])('the first example of %j as %j shows that sense', async (word, translation, pattern) => {
         const example = (await lookupSenses(word, 'en')).find(sense => sense.translation === translation)?.examples[0];
-        expect(`${example?.src} ${example?.tgt}`).toMatch(pattern);
+        expect(example?.src).toMatch(pattern);
     });
 
     test('an uncountable English noun has no plural', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { parseDutchEntry } from '~/server/lexicon/build/sources/dutch-wiktionary';
 import { chooseEnglishIpa } from '~/server/lexicon/build/sources/english-ipa';
