@@ -1,20 +1,12 @@
-import { quantile } from 'simple-statistics';
 import { getBaselineY } from './detection/fit-baseline';
 import type { TextLine } from './detection/text-line';
 import { getWidth } from './geometry';
 import type { GrayImage, ImagePyramid } from './gray-image';
+import { invertImage, normalizeContrast, WHITE } from './local-levels';
 
 /** The layout of a crop, in its own pixels. */
 const ASCENT = 30;
-const MARGIN = { top: 14, bottom: 15, side: 12 };
-/** Wider than any stroke, so that the window always holds some background. */
-const BACKGROUND_WINDOW_RADIUS = 9;
-/** Keeps what lies just above or below a line out of its gray levels. */
-const BAND_INSET = 3;
-const INK_QUANTILE = 0.05;
-/** The fraction of the contrast next to the background level that is treated as noise. */
-const NOISE_FRACTION = 0.15;
-const WHITE = 255;
+const MARGIN = { top: 14, bottom: 19, side: 12 };
 const MAX_INK_LEVEL = 225;
 
 function samplePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
@@ -45,41 +37,11 @@ function straightenLine(pyramid: ImagePyramid, line: TextLine, stretch: number):
         const top = getBaselineY(line.baseline, frameX) - (MARGIN.top + ASCENT) * stepY;
         for (let row = 0; row < height; row++) {
             const { x, y } = line.frame.convertToImage(frameX, top + row * stepY);
-            const value = samplePixel(level, x * scaleX - 0.5, y * scaleY - 0.5);
-            pixels[row * width + column] = line.isDark ? value : WHITE - value;
+            pixels[row * width + column] = samplePixel(level, x * scaleX - 0.5, y * scaleY - 0.5);
         }
     }
-    return { pixels, width, height };
-}
-
-/** Reduces the rows of the letters to one value for each column. */
-function reduceColumns({ pixels, width }: GrayImage, select: (first: number, second: number) => number): number[] {
-    const firstRow = MARGIN.top + BAND_INSET;
-    const values = Array.from(pixels.subarray(firstRow * width, (firstRow + 1) * width));
-    for (let row = firstRow + 1; row <= MARGIN.top + ASCENT - BAND_INSET; row++) {
-        for (let column = 0; column < width; column++) {
-            values[column] = select(values[column], pixels[row * width + column]);
-        }
-    }
-    return values;
-}
-
-function reduceWindows(values: number[], select: (...window: number[]) => number): number[] {
-    return values.map((_, index) =>
-        select(...values.slice(Math.max(0, index - BACKGROUND_WINDOW_RADIUS), index + BACKGROUND_WINDOW_RADIUS + 1)),
-    );
-}
-
-function normalizeContrast(crop: GrayImage): void {
-    const { pixels, width } = crop;
-    // A morphological closing removes the strokes and keeps the edge of a shadow.
-    const backgrounds = reduceWindows(reduceWindows(reduceColumns(crop, Math.max), Math.max), Math.min).map(level => level || 1);
-    const reflectances = reduceColumns(crop, Math.min).map((level, column) => level / backgrounds[column]);
-    const inkReflectance = quantile(reflectances, INK_QUANTILE);
-    const gain = WHITE / ((1 - inkReflectance) * (1 - NOISE_FRACTION));
-    for (let index = 0; index < pixels.length; index++) {
-        pixels[index] = Math.max(0, Math.min(WHITE, (pixels[index] / backgrounds[index % width] - inkReflectance) * gain));
-    }
+    const crop = { pixels, width, height };
+    return line.isDark ? crop : invertImage(crop);
 }
 
 /** Erases the ink in the margins that enters from outside: the border of a sign, or descenders of the line above. */

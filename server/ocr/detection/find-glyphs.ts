@@ -1,7 +1,7 @@
 import { median } from 'simple-statistics';
 import { getHeight, getWidth, TextFrame, type Bounds } from '../geometry';
 import type { GrayImage } from '../gray-image';
-import { classifyPixels, DARK, FLAT, getMeanRange, measureWindows, type TileRanges } from './classify-pixels';
+import { classifyPixels, FLAT, getMeanLevel, INK, invertImage, measureLocalLevels, WHITE, type LocalLevels } from '../local-levels';
 
 /** A connected shape that may be a letter, a few letters that touch, or a punctuation mark. */
 export interface Glyph {
@@ -19,17 +19,17 @@ export interface Glyph {
 
 const MIN_EDGE_LENGTH = 8;
 const MAX_EDGE_LENGTH = 8000;
-/** Ink is enclosed by its background. The background around ink also borders on flat pixels. */
+/** A letter is enclosed by its background. The gap between two letters of the opposite polarity opens onto flat pixels. */
 const MAX_FLAT_EDGE_FRACTION = 0.1;
 const MAX_CLUTTER = 0.25;
 const SURROUNDINGS_MARGIN_PIXELS = 3;
 const SIDE_FRACTIONS = [0, 0.25, 0.5, 0.75];
 const IMAGE_FRAME = new TextFrame(0);
 
-interface Level {
+interface Layer extends LocalLevels {
     width: number;
     pixelSize: number;
-    windows: TileRanges;
+    isDark: boolean;
     classes: Uint8Array;
 }
 
@@ -41,7 +41,7 @@ interface Component {
 }
 
 /** Visits the 4-connected pixels that have the class of `startIndex`. */
-function fillComponent({ classes, width }: Level, unvisited: Uint8Array, startIndex: number): Component {
+function fillComponent({ classes, width }: Layer, unvisited: Uint8Array, startIndex: number): Component {
     const edgePixels: number[] = [];
     const edgeLengthsByClass = [0, 0, 0, 0];
     const neighborOffsets = [-width, width, -1, 1];
@@ -94,41 +94,42 @@ function sampleSurroundings({ pixels, width, height }: GrayImage, bounds: Bounds
     return samples;
 }
 
-function createGlyph(
-    { area, edgePixels, edgeLength }: Component,
-    { width, pixelSize, windows, classes }: Level,
-    fullImage: GrayImage,
-): Glyph {
-    const isDark = classes[edgePixels[0]] === DARK;
+function createGlyph({ area, edgePixels, edgeLength }: Component, layer: Layer, fullImage: GrayImage): Glyph {
+    const { width, pixelSize, isDark } = layer;
     const outline: number[] = [];
     for (const index of edgePixels) {
         outline.push(((index % width) + 0.5) * pixelSize, (Math.floor(index / width) + 0.5) * pixelSize);
     }
     const bounds = IMAGE_FRAME.measureBounds(outline);
     const boxEdgeLength = (2 * (getWidth(bounds) + getHeight(bounds))) / pixelSize + 4;
-    const { minimum, maximum } = getMeanRange(windows, edgePixels, width);
-    const [inkLevel, backgroundLevel] = isDark ? [minimum, maximum] : [maximum, minimum];
+    const [inkLevel, backgroundLevel] = [layer.ink, layer.background]
+        .map(tiles => getMeanLevel(tiles, edgePixels, width))
+        .map(level => (isDark ? level : WHITE - level));
     const surroundings = sampleSurroundings(fullImage, bounds, SURROUNDINGS_MARGIN_PIXELS * pixelSize);
-    const clutter = median(surroundings.map(sample => Math.abs(sample - backgroundLevel))) / (maximum - minimum);
-    const strokeWidth = (2 * area * pixelSize) / edgeLength;
-    return { isDark, outline, complexity: edgeLength / boxEdgeLength, strokeWidth, inkLevel, backgroundLevel, clutter };
+    return {
+        isDark,
+        outline,
+        inkLevel,
+        backgroundLevel,
+        complexity: edgeLength / boxEdgeLength,
+        strokeWidth: (2 * area * pixelSize) / edgeLength,
+        clutter: median(surroundings.map(sample => Math.abs(sample - backgroundLevel))) / Math.abs(backgroundLevel - inkLevel),
+    };
 }
 
-/** Finds dark and light glyphs in one pyramid level, whose pixels are `pixelSize` times those of `fullImage`. */
-export function findGlyphs(image: GrayImage, pixelSize: number, fullImage: GrayImage): Glyph[] {
-    const windows = measureWindows(image);
-    const level = { width: image.width, pixelSize, windows, classes: classifyPixels(image, windows) };
-    const unvisited = level.classes.slice();
-    const components: Component[] = [];
-    // An imported constant is a getter call, which is too slow for every pixel.
-    const flatClass = FLAT;
-    for (let index = 0; index < unvisited.length; index++) {
-        if (unvisited[index] > flatClass) {
-            components.push(fillComponent(level, unvisited, index));
+/** Finds the dark or the light glyphs in one pyramid level, whose pixels are `pixelSize` times those of `fullImage`. */
+export function findGlyphs(level: GrayImage, isDark: boolean, pixelSize: number, fullImage: GrayImage): Glyph[] {
+    const image = isDark ? level : invertImage(level);
+    const localLevels = measureLocalLevels(image);
+    const layer = { ...localLevels, width: image.width, pixelSize, isDark, classes: classifyPixels(image, localLevels, !isDark) };
+    const unvisited = layer.classes.slice();
+    const glyphs: Glyph[] = [];
+    for (let index = unvisited.indexOf(INK); index >= 0; index = unvisited.indexOf(INK, index)) {
+        const component = fillComponent(layer, unvisited, index);
+        const glyph = isInk(component) ? createGlyph(component, layer, fullImage) : undefined;
+        if (glyph && glyph.clutter <= MAX_CLUTTER) {
+            glyphs.push(glyph);
         }
     }
-    return components
-        .filter(isInk)
-        .map(component => createGlyph(component, level, fullImage))
-        .filter(glyph => glyph.clutter <= MAX_CLUTTER);
+    return glyphs;
 }

@@ -17,7 +17,7 @@ export interface GlyphLayer {
 
 const MIN_LETTER_HEIGHT_PIXELS = 7;
 const MIN_CHAIN_SCORE = 0.25;
-const MIN_SCORE_PER_LETTER = 0.1;
+const MIN_SCORE_PER_LETTER = 0.05;
 const MAX_COVERED_FRACTION = 0.5;
 /** A line is found in up to this many layers. */
 const CHAINS_PER_LINE = 4;
@@ -28,8 +28,7 @@ const SKEW_SAMPLE_COUNT = 9;
 export function findGlyphLayers(pyramid: ImagePyramid): GlyphLayer[] {
     return pyramid.flatMap(level => {
         const pixelSize = (pyramid[0].width + pyramid[0].height) / (level.width + level.height);
-        const glyphs = findGlyphs(level, pixelSize, pyramid[0]);
-        return [true, false].map(isDark => ({ glyphs: glyphs.filter(glyph => glyph.isDark === isDark), pixelSize }));
+        return [true, false].map(isDark => ({ glyphs: findGlyphs(level, isDark, pixelSize, pyramid[0]), pixelSize }));
     });
 }
 
