@@ -1,57 +1,66 @@
-import { writeAndClose, type FileStore, type FileWriter } from '~/modules/device/file-store';
+import type { FileStore } from '~/modules/device/file-store';
 
-async function openDirectory(segments: string[], options?: FileSystemGetDirectoryOptions): Promise<FileSystemDirectoryHandle> {
-    let directory = await navigator.storage.getDirectory();
-    for (const segment of segments) {
-        directory = await directory.getDirectoryHandle(segment, options);
-    }
-    return directory;
+const STORE_NAME = 'files';
+
+function openDatabase(): Promise<IDBDatabase> {
+    return new Promise((resolve, reject) => {
+        const request = indexedDB.open('pontje');
+        request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME);
+        request.onsuccess = () => resolve(request.result);
+        request.onerror = () => reject(request.error);
+    });
 }
 
-async function openParent(
-    path: string,
-    options?: FileSystemGetDirectoryOptions,
-): Promise<{ parent: FileSystemDirectoryHandle; name: string }> {
-    const segments = path.split('/');
-    return { parent: await openDirectory(segments.slice(0, -1), options), name: segments[segments.length - 1] };
+function getDescendantRange(directory: string): IDBKeyRange {
+    return IDBKeyRange.bound(`${directory}/`, `${directory}/\uffff`);
 }
 
-async function readFile(path: string): Promise<File> {
-    const { parent, name } = await openParent(path);
-    return (await parent.getFileHandle(name)).getFile();
-}
-
-async function openWriter(path: string): Promise<FileWriter> {
-    const { parent, name } = await openParent(path, { create: true });
-    const stream = await (await parent.getFileHandle(name, { create: true })).createWritable();
-    return { write: bytes => stream.write(bytes as Uint8Array<ArrayBuffer>), close: () => stream.close() };
-}
-
-function rethrowUnlessMissing(error: unknown): void {
-    if (!(error instanceof DOMException && error.name === 'NotFoundError')) {
-        throw error;
-    }
-}
-
-/** Keeps files in the origin private file system, which needs a secure context such as localhost. */
+/** Keeps each file in IndexedDB, as an array of parts under its path. */
 export function createBrowserFileStore(): FileStore {
+    const database = openDatabase();
+
+    async function runRequest<Result>(
+        mode: IDBTransactionMode,
+        createRequest: (store: IDBObjectStore) => IDBRequest<Result>,
+    ): Promise<Result> {
+        const transaction = (await database).transaction(STORE_NAME, mode);
+        const request = createRequest(transaction.objectStore(STORE_NAME));
+        return new Promise((resolve, reject) => {
+            transaction.oncomplete = () => resolve(request.result);
+            transaction.onabort = () => reject(transaction.error);
+        });
+    }
+
+    async function readFile(path: string): Promise<Blob> {
+        const parts = await runRequest<BlobPart[] | undefined>('readonly', store => store.get(path));
+        if (!parts) {
+            throw new Error(`File "${path}" does not exist`);
+        }
+        return new Blob(parts);
+    }
+
+    async function writeFile(path: string, parts: Uint8Array[]): Promise<void> {
+        await runRequest('readwrite', store => store.put(parts, path));
+    }
+
     return {
         readBytes: async path => new Uint8Array(await (await readFile(path)).arrayBuffer()),
         readText: async path => (await readFile(path)).text(),
-        writeBytes: async (path, bytes) => writeAndClose(await openWriter(path), bytes),
-        openWriter,
+        writeBytes: (path, bytes) => writeFile(path, [bytes]),
+        async openWriter(path) {
+            const parts: Uint8Array[] = [];
+            // IndexedDB would store the whole buffer behind a view, so each part is copied.
+            return { write: async bytes => void parts.push(bytes.slice()), close: () => writeFile(path, parts) };
+        },
         getUri: async path => URL.createObjectURL(await readFile(path)),
         async listDirectory(path) {
-            const directory = await openDirectory(path.split('/')).catch(rethrowUnlessMissing);
-            return directory ? Array.fromAsync(directory.keys()) : [];
+            const descendants = await runRequest('readonly', store => store.getAllKeys(getDescendantRange(path)));
+            const depth = path.split('/').length;
+            return [...new Set(descendants.map(descendant => String(descendant).split('/')[depth]))];
         },
         async deletePath(path) {
-            try {
-                const { parent, name } = await openParent(path);
-                await parent.removeEntry(name, { recursive: true });
-            } catch (error) {
-                rethrowUnlessMissing(error);
-            }
+            await runRequest('readwrite', store => store.delete(path));
+            await runRequest('readwrite', store => store.delete(getDescendantRange(path)));
         },
         async getFreeBytes() {
             const { quota = 0, usage = 0 } = await navigator.storage.estimate();
