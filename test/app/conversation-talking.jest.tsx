@@ -134,9 +134,9 @@ test('explains a denied permission', async () => {
 });
 
 test('checks the connection when the button is pressed', async () => {
-    const { sayText } = await renderConversation();
+    const { startTalking } = await renderConversation();
     fakeNetwork.isConnected = false;
-    await sayText('en', 'Thank you.');
+    await startTalking('en', 'Thank you.');
     expect(withinHalf('en').getByText('Voice input needs an internet connection.')).toBeTruthy();
 });
 

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { historyCollection } from '~/db/repositories/history.repository';
 import { fakeNetwork } from '~/test/fakes/fake-netinfo';
 import { setAppState } from '~/test/support/app-state';
@@ -93,7 +94,7 @@ test('checks the connection when the action fires', async () => {
     const { openSheet, audio } = await setup();
     fakeNetwork.isConnected = false;
     await openSheet();
-    expect(screen.getByText('Voice input needs an internet connection.')).toBeTruthy();
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Voice input needs an internet connection.')).toBeTruthy();
     expect(audio.isRecording).toBe(false);
 });
 
