@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '~/components/ui/icon';
-import { Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 
 interface PackHeadingProps {
     icon: IconName;
@@ -14,7 +14,7 @@ export function PackHeading({ icon, title, subtitle }: PackHeadingProps): ReactN
         <View className="flex-row items-center gap-3">
             <Icon name={icon} size={32} color="primary" />
             <View className="flex-1">
-                <Text role="heading" size="lg" weight="semibold">
+                <Text role="heading" size="lg" weight="semibold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                     {title}
                 </Text>
                 <Text size="sm" tone="muted">

@@ -59,11 +59,6 @@ function rejectWithoutModel(): Promise<never> {
     return Promise.reject(new Error('No neural model is available'));
 }
 
-function emitSegments(request: TranslateRequest, result: string, { signal, onSegment }: TranslateOptions): void {
-    throwIfAborted(signal);
-    alignSentences(request, result).forEach(segment => onSegment?.(segment));
-}
-
 /**
  * Tries the glossary, the pack's dictionary or sentence pairs, the history, the neural model, and word by word, in that order.
  * When the model fails after some sentences, `onSegment` starts again at index 0.
@@ -77,19 +72,19 @@ export async function translateOffline(
     // The pipeline answers a glossary entry without the model, exactly as it does on the server.
     const isGlossaryEntry = createGlossary(text, request.source).findTranslation(text) !== undefined;
     const storedTranslation = isGlossaryEntry ? undefined : await findStoredTranslation({ ...request, text }, sources);
+    throwIfAborted(options.signal);
     if (storedTranslation !== undefined) {
         const result = request.text.replace(text, () => storedTranslation);
-        emitSegments(request, result, options);
+        alignSentences(request, result).forEach(segment => options.onSegment?.(segment));
         return { result, isApproximate: false };
     }
 
-    throwIfAborted(options.signal);
     const pipelineResult = await runPipeline(request, sources, options);
     if (pipelineResult !== undefined) {
         return { result: pipelineResult, isApproximate: false };
     }
 
-    const result = await sources.lexicon.translateWordByWord(request);
-    emitSegments(request, result, options);
+    const result = await sources.lexicon.translateWordByWord(request, options.onSegment);
+    throwIfAborted(options.signal);
     return { result, isApproximate: true };
 }
