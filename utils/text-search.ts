@@ -25,7 +25,7 @@ export function createSearchIndex<T extends object>(getTexts: (record: T) => str
     function getFoldedText(record: T): string {
         let foldedText = foldedTexts.get(record);
         if (foldedText === undefined) {
-            foldedText = foldText(getTexts(record).join('\n'));
+            foldedText = getTexts(record).map(foldText).join('\n');
             foldedTexts.set(record, foldedText);
         }
         return foldedText;

@@ -36,7 +36,7 @@ export function WordList<T extends Suggestion>({ title, action, words, onSelect 
                         pressedScale={0.99}
                         onPress={() => onSelect(item)}
                         className="flex-row items-center gap-2 py-2.5">
-                        <Text size="lg" weight="medium" numberOfLines={2} className="flex-1">
+                        <Text size="lg" weight="medium" className="w-0 grow">
                             {item.word}
                             <Text size="base" weight="regular" tone="muted">{`  ${item.translation}`}</Text>
                         </Text>

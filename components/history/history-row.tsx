@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, type IconName } from '~/components/ui/icon';
+import { RecordSummary } from '~/components/record-list/record-summary';
+import { type IconName } from '~/components/ui/icon';
 import { SwipeableRow } from '~/components/ui/swipeable-row';
 import { Text } from '~/components/ui/text';
 import type { Translation, TranslationMode } from '~/db/schemas/translation';
@@ -47,18 +47,7 @@ export const HistoryRow = memo(function HistoryRow({ translation, dayHeading, so
                 label={label}
                 onPress={() => reopenTranslation(translation)}
                 onDelete={() => deleteTranslationWithUndo(translation)}>
-                <Text size="lg" weight="medium" numberOfLines={1}>
-                    {sourceExcerpt}
-                </Text>
-                <Text tone="muted" numberOfLines={1}>
-                    {resultExcerpt}
-                </Text>
-                <View className="mt-1 flex-row items-center gap-1.5">
-                    <Icon name={MODE_ICONS[mode]} size={15} color="muted" />
-                    <Text size="sm" tone="muted" className="shrink">
-                        {details.join(' · ')}
-                    </Text>
-                </View>
+                <RecordSummary title={sourceExcerpt} subtitle={resultExcerpt} icon={MODE_ICONS[mode]} details={details.join(' · ')} />
             </SwipeableRow>
         </>
     );

@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactNode {
                         icon="language-outline"
                         label={t('interfaceLanguage')}
                         options={[
-                            { value: 'system', label: t('system') },
+                            { value: 'system', label: t('automatic') },
                             { value: 'en', label: 'English' },
                             { value: 'nl', label: 'Nederlands' },
                         ]}

@@ -27,7 +27,7 @@ export function CardFace({ isVisible, hiddenDegrees, onPress, children, footer }
             aria-hidden={!isVisible}
             style={[StyleSheet.absoluteFill, { pointerEvents: isVisible ? 'auto' : 'none' }, animatedStyle]}>
             <View className="flex-1 overflow-hidden rounded-card bg-card">
-                <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+                <ScrollView nestedScrollEnabled alwaysBounceVertical={false} contentContainerClassName="grow">
                     <Pressable role="button" tabIndex={isVisible ? 0 : -1} onPress={onPress} className="grow justify-center gap-2 p-gutter">
                         {children}
                     </Pressable>

@@ -29,7 +29,7 @@ export function Flashcard({ favorite, frontLanguage }: FlashcardProps): ReactNod
     }
 
     return (
-        <View className="flex-1">
+        <View className="min-h-72 grow">
             <CardFace isVisible={!isFlipped} hiddenDegrees={180} onPress={flipCard}>
                 <Text size={getDisplaySize(front.word)} weight="semibold" className="text-center">
                     {front.word}

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { NoFavoritesState } from '~/components/favorites/no-favorites-state';
 import { Screen } from '~/components/layout/screen';
 import { CollectionPlaceholder } from '~/components/record-list/collection-placeholder';
@@ -74,7 +74,7 @@ function StudySession({ favorites }: { favorites: readonly Favorite[] }): ReactN
                     {t('position', { position: grades.length + 1, total: cards.length })}
                 </Text>
             }>
-            <View className="flex-1 gap-2 px-3.5 pb-4">
+            <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2 px-3.5 pb-4">
                 <SegmentedControl
                     label={t('frontLanguage')}
                     variant="card"
@@ -88,7 +88,7 @@ function StudySession({ favorites }: { favorites: readonly Favorite[] }): ReactN
                     frontLanguage={settings.cardFrontLanguage}
                 />
                 <GradeButtons card={favorite.card} onGrade={answerCard} />
-            </View>
+            </ScrollView>
         </Screen>
     );
 }

@@ -1,13 +1,13 @@
 import { useRecyclingState } from '@shopify/flash-list';
+import classNames from 'classnames';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from './icon';
 import { Separator } from './separator';
-import { SpringPressable } from './spring-pressable';
 
 const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 96;
@@ -24,7 +24,7 @@ interface SwipeableRowProps {
 
 /**
  * A full-width row on a panel, with a separator. A swipe to the left deletes it, and so does the screen reader's "Delete" action.
- * ReanimatedSwipeable is not used: it is too slow to mount for search results, and it captures the swipe that goes back on iOS.
+ * ReanimatedSwipeable is not used: it mounts two gestures and six animated views for each row, and also captures swipes to the right.
  */
 export function SwipeableRow({ label, onPress, onDelete, children }: SwipeableRowProps): ReactNode {
     const { t } = useTranslation();
@@ -65,18 +65,19 @@ export function SwipeableRow({ label, onPress, onDelete, children }: SwipeableRo
             )}
             <GestureDetector gesture={panGesture} touchAction="pan-y">
                 <Animated.View style={animatedStyle}>
-                    <View className="bg-card px-gutter">
-                        <SpringPressable
-                            aria-label={label}
-                            accessibilityActions={[{ name: 'delete', label: t('delete') }]}
-                            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteRow()}
-                            onPress={isSwiping ? undefined : onPress}
-                            pressedScale={0.99}
-                            className="py-3">
-                            {children}
-                        </SpringPressable>
-                        <Separator />
-                    </View>
+                    <Pressable
+                        role="button"
+                        aria-label={label}
+                        accessibilityActions={[{ name: 'delete', label: t('delete') }]}
+                        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteRow()}
+                        onPress={isSwiping ? undefined : onPress}>
+                        {({ pressed }) => (
+                            <View className={classNames('min-h-11 px-gutter pt-3', pressed && !isSwiping ? 'bg-fill' : 'bg-card')}>
+                                {children}
+                                <Separator className="mt-3" />
+                            </View>
+                        )}
+                    </Pressable>
                 </Animated.View>
             </GestureDetector>
         </View>

@@ -42,11 +42,13 @@ export function gradeCard(card: CardState, grade: Grade, now: Date): CardState {
 }
 
 export function isCardDue(card: CardState, now: Date): boolean {
-    return Date.parse(card.dueAt) <= now.getTime();
+    return card.dueAt <= now.toISOString();
 }
 
+/** Compares ISO timestamps as text, which spares parsing thousands of them. */
 export function filterDueCards<T extends { card: CardState }>(items: readonly T[], now: Date): T[] {
-    return items.filter(({ card }) => isCardDue(card, now));
+    const timestamp = now.toISOString();
+    return items.filter(({ card }) => card.dueAt <= timestamp);
 }
 
 /** Returns at most MAX_SESSION_SIZE of `items`, earliest due date first. */

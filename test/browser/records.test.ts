@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { describeInBrowser, openApp, readRecords } from '~/test/support/browser';
-import { buildFavorite, buildTranslation } from '~/test/support/record-factories';
+import { describeInBrowser, findAccessibilityViolations, openApp, readRecords } from '~/test/support/browser';
+import { buildFavorite, buildNumberedFavorites, buildTranslation } from '~/test/support/record-factories';
 import { seedRecords } from '~/test/support/seed-records';
 import { NEEDS_RESOURCES } from '~/test/support/shared-data';
 import { startTestServer } from '~/test/support/test-server';
@@ -32,7 +32,7 @@ describeInBrowser([NEEDS_RESOURCES], 'dictionary, favorites and history', () => 
     }
 
     async function openHistoryWithThreeItems() {
-        const page = await openApp({ serverUrl: server.url, path: '/history', hasTouch: true });
+        const page = await openApp({ serverUrl: server.url, path: '/history' });
         const items = ['First', 'Second', 'Third'].map(sourceText => ({
             ...buildTranslation({ sourceText }),
             createdAt: new Date().toISOString(),
@@ -116,5 +116,42 @@ describeInBrowser([NEEDS_RESOURCES], 'dictionary, favorites and history', () => 
 
         await expect.poll(() => page.getByText('Second').boundingBox(), { timeout: 10_000 }).toEqual(restingBox);
         expect(await readSourceTexts(page)).toHaveLength(3);
+    });
+
+    test('the row that takes the place of a swiped one is not shifted', async () => {
+        const page = await openHistoryWithThreeItems();
+        const restingBox = await page.getByText('Second').boundingBox();
+        await dragRowLeft(page, 'Second', 220);
+
+        await expect.poll(() => page.getByText('First').boundingBox(), { timeout: 10_000 }).toEqual(restingBox);
+    });
+
+    test('a search in a scrolled list shows its first match', async () => {
+        const page = await openApp({ serverUrl: server.url, path: '/favorites' });
+        await seedRecords(page, 'favorites', buildNumberedFavorites(1000));
+        await page.reload();
+        const firstRow = page.getByText('word999');
+        const restingBox = await firstRow.boundingBox();
+        await firstRow.hover();
+        await page.mouse.wheel(0, 20_000);
+        await firstRow.waitFor({ state: 'detached' });
+        await page.getByRole('searchbox').fill('9');
+
+        await expect.poll(() => firstRow.boundingBox(), { timeout: 10_000 }).toEqual(restingBox);
+    });
+
+    test.each([
+        ['/history', 'Third'],
+        ['/favorites', 'Due now'],
+        ['/study', 'Tap to flip'],
+        ['/dictionary?word=house&lang=en', 'any star removes it'],
+        ['/settings', 'Speech rate'],
+        ['/about', 'What leaves your phone'],
+    ])('%s has no serious accessibility violation', async (path, expectedText) => {
+        const page = await openHistoryWithThreeItems();
+        await page.goto(path);
+        await page.getByText(expectedText).waitFor();
+
+        expect(await findAccessibilityViolations(page)).toEqual([]);
     });
 });
