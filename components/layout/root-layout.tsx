@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { colorScheme } from 'nativewind';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ImageJobRunner } from '~/components/camera/image-job-runner';
@@ -8,6 +9,7 @@ import { ToastHost } from '~/components/ui/toast-host';
 import { subscribeToWriteFailures } from '~/db/storage-error';
 import { useSettings } from '~/hooks/use-settings';
 import { getSystemLanguage, i18n } from '~/i18n/i18n';
+import { checkIsOnline } from '~/modules/connectivity';
 import { showToast } from '~/modules/toast';
 import { ThemeScope } from '~/theme/theme-scope';
 import { AppearanceContext } from '~/theme/use-colors';
@@ -28,6 +30,12 @@ export function RootLayout(): ReactNode {
     useLayoutEffect(() => colorScheme.set(appearance), [appearance]);
 
     useEffect(() => subscribeToWriteFailures(() => showToast({ message: i18n.t('writeFailed') })), []);
+
+    useEffect(() => {
+        // iOS reports no network change to an app in the background.
+        const subscription = AppState.addEventListener('change', appState => appState === 'active' && checkIsOnline());
+        return () => subscription.remove();
+    }, []);
 
     if (isLoading) {
         return null;

@@ -53,9 +53,11 @@ export function ResultCard({
 
     return (
         <Card variant="accent" className="gap-2.5">
+            {/* A warning goes first, where it is seen before a long text is read. */}
+            {outcome?.isApproximate && <ResultNote result={result} />}
             <ResultText result={result} isStale={isStale} selectedSegment={selectedSegment} onSelectSegment={onSelectSegment} />
             {!outcome && <Skeleton />}
-            <ResultNote result={result} />
+            {!outcome?.isApproximate && <ResultNote result={result} />}
             {isSingleWord(sourceText) && <WordAlternatives word={sourceText} lang={request.source} />}
             <View className="-mb-1 -ml-1 -mr-1.5 flex-row flex-wrap items-center">
                 {request.target === 'nl' && (

@@ -18,7 +18,7 @@ function Note({ icon, text }: { icon: IconName; text: string }): ReactNode {
     );
 }
 
-/** The line below a result: its progress, its origin or a hint. */
+/** One line about a result: its progress, its origin or a hint. */
 export function ResultNote({ result: { request, segments, outcome } }: { result: SessionResult }): ReactNode {
     const { t } = useTranslation(['translate', 'common']);
     const isOnline = useIsOnline();

@@ -56,6 +56,7 @@ export function TranslateScreen(): ReactNode {
     const sourceToolbar = (
         <SourceToolbar
             text={input.text}
+            isTranslating={status === 'pending' || status === 'streaming'}
             isExpanded={isExpanded}
             onToggleExpanded={() => showSourceBox(isExpanded ? 'reading' : 'expanded')}
             onPaste={text => replaceText(text, 'text')}

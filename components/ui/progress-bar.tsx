@@ -1,7 +1,10 @@
 import classNames from 'classnames';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+/** Each update restarts the animation, so one that starts slowly would fall behind frequent updates. */
+const TIMING_CONFIG = { duration: 150, easing: Easing.out(Easing.quad) };
 
 interface ProgressBarProps {
     /** From 0 to 1. */
@@ -13,7 +16,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, label, className }: ProgressBarProps): ReactNode {
     const percentage = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
-    const animatedStyle = useAnimatedStyle(() => ({ width: withTiming<`${number}%`>(`${percentage}%`) }));
+    const animatedStyle = useAnimatedStyle(() => ({ width: withTiming<`${number}%`>(`${percentage}%`, TIMING_CONFIG) }));
     return (
         <View
             accessible

@@ -8,6 +8,8 @@ import type { CompletedTranslation, SessionInput, SessionState } from './session
 
 export const TYPING_DELAY_MS = 600;
 export const PREPARING_RETRY_DELAY_MS = 2000;
+/** Anything but whitespace and format characters, such as a zero-width space or a soft hyphen. */
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 
 /** The input and result of the Translate screen. Each change cancels the translation before it, so a late response changes nothing. */
 export interface TranslateSession {
@@ -80,7 +82,7 @@ export function createTranslateSession({ initialInput, translate, onComplete }: 
         cancelTranslation();
         const input = { ...store.getState().input, ...changes };
         const isTooLong = input.text.length > MAX_TEXT_LENGTH;
-        if (isTooLong || input.text.trim() === '') {
+        if (isTooLong || !VISIBLE_CHARACTER.test(input.text)) {
             store.setState({ input, status: isTooLong ? 'too-long' : 'empty', result: undefined, error: undefined });
             return false;
         }

@@ -1,9 +1,10 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { HEALTH_CHECK_WAIT_MS } from '~/modules/api/online-translator';
 import { ServiceError } from '~/modules/api/service-error';
 import { PREPARING_RETRY_DELAY_MS } from '~/modules/translate-session/translate-session';
-import { emitNetworkState } from '~/test/fakes/fake-netinfo';
+import { emitNetworkState, fakeNetwork } from '~/test/fakes/fake-netinfo';
 import { advanceTime, setOnline } from '~/test/support/render-app';
 import { enterText, queryResult, readHistoryTexts, renderTranslateScreen } from '~/test/support/translate-screen';
 
@@ -126,6 +127,16 @@ describe('offline', () => {
         await setOnline(true);
 
         expect(queryResult()).toHaveTextContent('Dank je.');
+    });
+
+    test('a connection that returned in the background is noticed in the foreground', async () => {
+        const addListener = jest.mocked(AppState.addEventListener).mockClear();
+        await renderTranslateScreen({ isOnline: false });
+        fakeNetwork.isConnected = true;
+
+        await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+        expect(screen.getByRole('button', { name: 'Voice input' })).toBeEnabled();
     });
 
     test('an unknown network state counts as online', async () => {

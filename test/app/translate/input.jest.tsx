@@ -33,7 +33,7 @@ test('the Translate button translates at once', async () => {
 test('whitespace is not translated', async () => {
     const { translateSpy, pressControl } = await renderTranslateScreen();
 
-    await enterText(' \n\t\u00a0');
+    await enterText(' \n\t\u00a0\u200b');
     await pressControl('Translate');
 
     expect(translateSpy).not.toHaveBeenCalled();
