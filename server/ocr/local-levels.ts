@@ -13,7 +13,9 @@ const WINDOW_RADIUS = 2;
 const NOISE_RANGE = { constant: 18, fraction: 0.08 };
 /** Less than half of the contrast, because blur fades the hairlines of serif type. */
 const MIN_INK_FRACTION = 0.4;
-const INK_QUANTILE = 0.25;
+const CONTRAST_QUANTILE = 0.75;
+/** Text in a deep shadow keeps this fraction of its line's contrast. The limit keeps noise between words from turning black. */
+const MIN_CONTRAST_FRACTION = 0.45;
 /** The fraction of the contrast next to the background level that becomes white. */
 const WHITE_FRACTION = 0.18;
 
@@ -73,11 +75,16 @@ export function measureLocalLevels({ pixels, width, height }: GrayImage): LocalL
     return { ink: erodeImage(minima), background: erodeImage(dilateImage(maxima)) };
 }
 
+/** Returns the value of `tiles` at a pixel of the image. */
+export function getLocalLevel(tiles: GrayImage, x: number, y: number): number {
+    return tiles.pixels[Math.min(getTileIndex(tiles, x, y), tiles.pixels.length - 1)];
+}
+
 /** Returns the mean of `tiles` at the pixels `pixelIndexes` of an image that is `width` wide. */
 export function getMeanLevel(tiles: GrayImage, pixelIndexes: number[], width: number): number {
     let total = 0;
     for (const index of pixelIndexes) {
-        total += tiles.pixels[getTileIndex(tiles, index % width, Math.floor(index / width))];
+        total += getLocalLevel(tiles, index % width, Math.floor(index / width));
     }
     return total / pixelIndexes.length;
 }
@@ -108,17 +115,18 @@ export function classifyPixels({ pixels, width, height }: GrayImage, { ink, back
 export function normalizeContrast(line: GrayImage): void {
     const { pixels, width, height } = line;
     const { ink, background } = measureLocalLevels(line);
-    const firstTile = getTileIndex(ink, 0, height / 2);
-    const reflectances = Array.from(
+    const nearbyInk = erodeImage(ink);
+    const middleRow = getTileIndex(ink, 0, height / 2);
+    const contrasts = Array.from(
         { length: ink.width },
-        (_, column) => ink.pixels[firstTile + column] / (background.pixels[firstTile + column] || 1),
+        (_, column) => background.pixels[middleRow + column] - nearbyInk.pixels[middleRow + column],
     );
-    const inkReflectance = quantile(reflectances, INK_QUANTILE);
-    const gain = WHITE / ((1 - inkReflectance) * (1 - WHITE_FRACTION));
+    const minContrast = MIN_CONTRAST_FRACTION * quantile(contrasts, CONTRAST_QUANTILE);
     for (let y = 0; y < height; y++) {
         for (let x = 0; x < width; x++) {
-            const reflectance = pixels[y * width + x] / (background.pixels[getTileIndex(background, x, y)] || 1);
-            pixels[y * width + x] = Math.max(0, Math.min(WHITE, (reflectance - inkReflectance) * gain));
+            const contrast = Math.max(1, minContrast, contrasts[x >> TILE_SIZE_BITS]);
+            const darkness = (getLocalLevel(background, x, y) - pixels[y * width + x]) / contrast;
+            pixels[y * width + x] = WHITE * Math.max(0, Math.min(1, (1 - darkness) / (1 - WHITE_FRACTION)));
         }
     }
 }

@@ -22,6 +22,8 @@ export function registerOcrRoutes(app: HttpApp, ocr: Capability<OcrService>): vo
             {
                 bodyLimit: MAX_IMAGE_MEGABYTES * 1024 * 1024,
                 schema: { querystring: querySchema, response: { 200: ocrResponseSchema } },
+                // The recognizer loads while the image is being uploaded.
+                preParsing: async () => void ocr.getService().startRecognizer(),
                 errorHandler(error, request, reply) {
                     const sizeError = new HttpError(413, 'too_large', `The image is larger than ${MAX_IMAGE_MEGABYTES} MB`);
                     sendError(error.code === 'FST_ERR_CTP_BODY_TOO_LARGE' ? sizeError : error, request, reply);

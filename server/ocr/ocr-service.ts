@@ -45,6 +45,15 @@ export class OcrService {
         });
     }
 
+    /** Returns the running recognizer, if there is one. */
+    startRecognizer(): RecognizerProcess {
+        if (!this.recognizer?.isRunning) {
+            this.recognizer = new RecognizerProcess(this.languageDirectory, this.logger);
+            this.scheduleStop(this.limits.idleTimeoutMs);
+        }
+        return this.recognizer;
+    }
+
     stopRecognizer(): void {
         clearTimeout(this.stopTimer);
         this.recognizer?.stop();
@@ -71,10 +80,8 @@ export class OcrService {
     }
 
     private async runTask(task: RecognitionTask): Promise<OcrResponse> {
-        if (!this.recognizer?.isRunning) {
-            this.recognizer = new RecognizerProcess(this.languageDirectory, this.logger);
-        }
+        const recognizer = this.startRecognizer();
         this.scheduleStop(this.limits.taskTimeoutMs);
-        return this.recognizer.runTask(task);
+        return recognizer.runTask(task);
     }
 }

@@ -25,7 +25,9 @@ export class RecognizerProcess {
 
     constructor(languageDirectory: string, logger: FastifyBaseLogger) {
         this.child = fork(path.join(__dirname, 'recognizer-main.ts'), [languageDirectory], {
-            execArgv: TYPESCRIPT_EXEC_ARGV,
+            // Both limits keep each thread from reserving memory of its own.
+            execArgv: [...TYPESCRIPT_EXEC_ARGV, '--max-semi-space-size=4'],
+            env: { ...process.env, MALLOC_ARENA_MAX: '2' },
             serialization: 'advanced',
             // Tesseract's diagnostics may quote recognized text.
             stdio: 'ignore',

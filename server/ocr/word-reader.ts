@@ -10,7 +10,7 @@ export interface Word {
     confidence: number;
 }
 
-const MAX_THREAD_COUNT = 3;
+const MAX_THREAD_COUNT = 2;
 /** Leaves a core for translation. */
 const THREAD_COUNT = Math.max(1, Math.min(MAX_THREAD_COUNT, availableParallelism() - 1));
 const PARAMETERS = { tessedit_pageseg_mode: PSM.SINGLE_LINE, tessedit_do_invert: '0', user_defined_dpi: '300' };

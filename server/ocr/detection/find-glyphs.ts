@@ -1,7 +1,17 @@
 import { median } from 'simple-statistics';
 import { getHeight, getWidth, TextFrame, type Bounds } from '../geometry';
 import type { GrayImage } from '../gray-image';
-import { classifyPixels, FLAT, getMeanLevel, INK, invertImage, measureLocalLevels, WHITE, type LocalLevels } from '../local-levels';
+import {
+    classifyPixels,
+    FLAT,
+    getLocalLevel,
+    getMeanLevel,
+    INK,
+    invertImage,
+    measureLocalLevels,
+    WHITE,
+    type LocalLevels,
+} from '../local-levels';
 
 /** A connected shape that may be a letter, a few letters that touch, or a punctuation mark. */
 export interface Glyph {
@@ -13,7 +23,7 @@ export interface Glyph {
     strokeWidth: number;
     inkLevel: number;
     backgroundLevel: number;
-    /** How much its surroundings differ from `backgroundLevel`, as a fraction of its contrast. */
+    /** How much its surroundings differ from an even background, as a fraction of its contrast. */
     clutter: number;
 }
 
@@ -77,21 +87,24 @@ function isInk({ edgeLength, flatEdgeLength }: Component): boolean {
     return edgeLength >= MIN_EDGE_LENGTH && edgeLength <= MAX_EDGE_LENGTH && flatEdgeLength <= MAX_FLAT_EDGE_FRACTION * edgeLength;
 }
 
-/** Returns gray levels along a rectangle that is `margin` outside `bounds`. */
-function sampleSurroundings({ pixels, width, height }: GrayImage, bounds: Bounds, margin: number): number[] {
+/** Returns the median difference between `fullImage` and the local background, along a rectangle just outside `bounds`. */
+function measureSurroundings(bounds: Bounds, { background, pixelSize, isDark }: Layer, { pixels, width, height }: GrayImage): number {
+    const margin = SURROUNDINGS_MARGIN_PIXELS * pixelSize;
     const [left, right] = [Math.max(0, bounds.left - margin), Math.min(width - 1, bounds.right + margin)];
     const [top, bottom] = [Math.max(0, bounds.top - margin), Math.min(height - 1, bounds.bottom + margin)];
-    const samples: number[] = [];
+
+    function getDifference(x: number, y: number): number {
+        const level = pixels[Math.floor(y) * width + Math.floor(x)];
+        return Math.abs((isDark ? level : WHITE - level) - getLocalLevel(background, x / pixelSize, y / pixelSize));
+    }
+
+    const differences: number[] = [];
     for (const fraction of SIDE_FRACTIONS) {
         const [offsetX, offsetY] = [fraction * (right - left), fraction * (bottom - top)];
-        samples.push(
-            pixels[Math.floor(top) * width + Math.floor(left + offsetX)],
-            pixels[Math.floor(top + offsetY) * width + Math.floor(right)],
-            pixels[Math.floor(bottom) * width + Math.floor(right - offsetX)],
-            pixels[Math.floor(bottom - offsetY) * width + Math.floor(left)],
-        );
+        differences.push(getDifference(left + offsetX, top), getDifference(right, top + offsetY));
+        differences.push(getDifference(right - offsetX, bottom), getDifference(left, bottom - offsetY));
     }
-    return samples;
+    return median(differences);
 }
 
 function createGlyph({ area, edgePixels, edgeLength }: Component, layer: Layer, fullImage: GrayImage): Glyph {
@@ -105,7 +118,6 @@ function createGlyph({ area, edgePixels, edgeLength }: Component, layer: Layer, 
     const [inkLevel, backgroundLevel] = [layer.ink, layer.background]
         .map(tiles => getMeanLevel(tiles, edgePixels, width))
         .map(level => (isDark ? level : WHITE - level));
-    const surroundings = sampleSurroundings(fullImage, bounds, SURROUNDINGS_MARGIN_PIXELS * pixelSize);
     return {
         isDark,
         outline,
@@ -113,7 +125,7 @@ function createGlyph({ area, edgePixels, edgeLength }: Component, layer: Layer, 
         backgroundLevel,
         complexity: edgeLength / boxEdgeLength,
         strokeWidth: (2 * area * pixelSize) / edgeLength,
-        clutter: median(surroundings.map(sample => Math.abs(sample - backgroundLevel))) / Math.abs(backgroundLevel - inkLevel),
+        clutter: measureSurroundings(bounds, layer, fullImage) / Math.abs(backgroundLevel - inkLevel),
     };
 }
 

@@ -59,7 +59,7 @@ function joinLines(line: TextLine, next: TextLine): TextLine {
         ...line,
         ...mergeBounds([line, next]),
         baseline: [...longer.baseline, ...extension].sort((first, second) => first.x - second.x),
-        ascent: Math.max(line.ascent, next.ascent),
+        ascent: shorter.letterScore >= MIN_LETTER_SCORE ? Math.max(line.ascent, next.ascent) : longer.ascent,
         lastGlyph: next.lastGlyph,
         letterScore: longer.letterScore,
     };

@@ -1,4 +1,4 @@
-import { sum } from 'simple-statistics';
+import { median, sum } from 'simple-statistics';
 import { getHeight } from '../geometry';
 import type { FramedGlyph, GlyphChain } from './chain-glyphs';
 import { getColorDifference } from './compare-glyphs';
@@ -10,6 +10,9 @@ const CLUTTER = { text: 0.06, noise: 0.3 };
 const COLOR_DIFFERENCE = { text: 0.04, noise: 0.4 };
 /** A lone glyph has no neighbor to confirm it. */
 const LONE_GLYPH_FACTOR = 0.35;
+/** Ranks a chain that runs on into the surroundings below the same text in another pyramid level. */
+const OVERSIZED_GLYPH_SCORE = -1;
+const MAX_RELATIVE_HEIGHT = 2.1;
 
 function scoreMeasure(value: number, { text, noise }: { text: number; noise: number }): number {
     return Math.min(1, Math.max(0, (value - noise) / (text - noise)));
@@ -32,5 +35,10 @@ export function scoreChain({ letters }: GlyphChain): number {
     if (letters.length === 1) {
         return LONE_GLYPH_FACTOR * scoreLetter(letters[0], letters[0]);
     }
-    return sum(letters.map((letter, index) => scoreLetter(letter, letters[index === 0 ? 1 : index - 1])));
+    const maxHeight = MAX_RELATIVE_HEIGHT * median(letters.map(getHeight));
+    return sum(
+        letters.map((letter, index) =>
+            getHeight(letter) > maxHeight ? OVERSIZED_GLYPH_SCORE : scoreLetter(letter, letters[index === 0 ? 1 : index - 1]),
+        ),
+    );
 }

@@ -89,6 +89,16 @@ test('ignores the border and the arrow of a sign', async () => {
     expect(response.json().text).toBe('Nooduitgang');
 });
 
+test.each([
+    ['across', 'M330 0h670v500H330z'],
+    ['along', 'M0 78l1000 30v400H0z'],
+])('reads text with the edge of a shadow %s it', async (_name, path) => {
+    const lines = ['De bibliotheek organiseert elke woensdagochtend een cursus', 'voor iedereen die beter Nederlands wil leren spreken.'];
+    const shadow = `<filter id="soft"><feGaussianBlur stdDeviation="3"/></filter><path d="${path}" opacity="0.55" filter="url(#soft)"/>`;
+    const response = await postImage(await renderTextImage(stackLines(100, 100, lines), shadow));
+    expect(response.json().text).toBe(lines.join(' '));
+});
+
 test('reads light text on a dark ground', async () => {
     const image = sharp(await renderTextImage([['Honden aan de lijn', 100, 250]])).negate({ alpha: false });
     const response = await postImage(await image.toBuffer());

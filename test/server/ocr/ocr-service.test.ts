@@ -14,7 +14,7 @@ async function setUp(limits: Partial<OcrLimits> = {}) {
     const { app, service, postImage } = await createOcrServer(limits);
     onTestFinished(() => app.close());
     const recognizeSign = (signal = new AbortController().signal) => service.recognizeImage({ file: sign, language: 'nl' }, signal);
-    return { app, postImage, recognizeSign };
+    return { app, service, postImage, recognizeSign };
 }
 
 function getRecognizer(): ChildProcess {
@@ -85,11 +85,13 @@ test('a cancelled request frees its slot in the queue', async () => {
 });
 
 test('stops recognizing when the client disconnects', async () => {
-    const { app } = await setUp();
+    const { app, service } = await setUp();
+    const recognizeImage = vi.spyOn(service, 'recognizeImage');
     const url = await app.listen({ host: '127.0.0.1', port: 0 });
     const controller = new AbortController();
     fetch(`${url}/ocr`, { method: 'POST', body: new Uint8Array(sign), signal: controller.signal }).catch(() => undefined);
-    const recognizer = await vi.waitFor(getRecognizer, { timeout: 60_000, interval: 1 });
+    await vi.waitFor(() => expect(recognizeImage).toHaveBeenCalled(), { timeout: 60_000, interval: 1 });
+    const recognizer = getRecognizer();
     recognizer.kill('SIGSTOP');
     controller.abort();
     await expect(once(recognizer, 'exit')).resolves.toEqual([null, 'SIGKILL']);
