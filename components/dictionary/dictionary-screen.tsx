@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '~/components/layout/screen';
@@ -16,6 +17,9 @@ export function DictionaryScreen(): ReactNode {
     const word = dictionaryQuerySchema.shape.word.safeParse(params.word).data;
     const lang = languageSchema.safeParse(params.lang).data ?? getLanguagePair(settings.defaultDirection).source;
     const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+    // Going back from a search that covers an entry returns to that entry.
+    usePreventRemove(isSearchOpen, () => setIsSearchOpen(false));
 
     function showEntry(selectedWord: string, selectedLanguage: Language): void {
         router.setParams({ word: selectedWord, lang: selectedLanguage });

@@ -17,12 +17,13 @@ import { SenseCard } from './sense-card';
 import { WordList } from './word-list';
 
 interface EntryViewProps {
+    query: string;
     /** Has at least one sense. */
     entry: DictionaryEntry;
     onSwitchLanguage: () => void;
 }
 
-export function EntryView({ entry, onSwitchLanguage }: EntryViewProps): ReactNode {
+export function EntryView({ query, entry, onSwitchLanguage }: EntryViewProps): ReactNode {
     const { t } = useTranslation('dictionary');
     const { records: favorites } = useCollection(favoritesCollection);
     const { headword, lang, senses, parts = [], otherReadings = [] } = entry;
@@ -56,7 +57,12 @@ export function EntryView({ entry, onSwitchLanguage }: EntryViewProps): ReactNod
                 {parts.length + otherReadings.length > 0 && (
                     <Card hasRows>
                         <WordList title={t('parts')} words={parts} onSelect={({ word }) => openDictionary(word, lang)} />
-                        <WordList title={t('seeAlso')} words={otherReadings} onSelect={({ word }) => openDictionary(word, lang)} />
+                        <WordList
+                            title={t('seeAlso')}
+                            words={otherReadings}
+                            currentWord={query}
+                            onSelect={({ word }) => openDictionary(word, lang)}
+                        />
                     </Card>
                 )}
             </ScrollView>

@@ -31,7 +31,7 @@ export function LookupResult({ word, lang }: LookupResultProps): ReactNode {
     }
 
     if (entry) {
-        return <EntryView entry={entry} onSwitchLanguage={switchLanguage} />;
+        return <EntryView query={word} entry={entry} onSwitchLanguage={switchLanguage} />;
     }
     if (isLoading) {
         return (

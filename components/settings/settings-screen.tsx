@@ -59,9 +59,9 @@ export function SettingsScreen(): ReactNode {
                         icon="language-outline"
                         label={t('interfaceLanguage')}
                         options={[
-                            { value: 'system', label: t('automatic') },
-                            { value: 'en', label: 'English' },
-                            { value: 'nl', label: 'Nederlands' },
+                            { value: 'system', label: t('system') },
+                            { value: 'en', label: 'EN', accessibilityLabel: 'EN, English' },
+                            { value: 'nl', label: 'NL', accessibilityLabel: 'NL, Nederlands' },
                         ]}
                         value={settings.interfaceLanguage}
                         onChange={interfaceLanguage => changeSettings({ interfaceLanguage })}

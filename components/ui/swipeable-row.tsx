@@ -24,7 +24,7 @@ interface SwipeableRowProps {
 
 /**
  * A full-width row on a panel, with a separator. A swipe to the left deletes it, and so does the screen reader's "Delete" action.
- * ReanimatedSwipeable is not used: it mounts two gestures and six animated views for each row, and also captures swipes to the right.
+ * ReanimatedSwipeable is not used: it mounts two gestures and several animated views for each row, and also captures swipes to the right.
  */
 export function SwipeableRow({ label, onPress, onDelete, children }: SwipeableRowProps): ReactNode {
     const { t } = useTranslation();

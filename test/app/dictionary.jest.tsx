@@ -39,6 +39,16 @@ describe('an entry', () => {
         expect(speak.mock.calls[0][0]).toMatchObject({ text: 'de woning', lang: 'nl' });
     });
 
+    test('shows another reading of the query without a link to itself', async () => {
+        const services = createFakeServices();
+        services.translation.entries = [
+            { ...services.translation.entries[0], otherReadings: [{ word: 'house', translation: 'huisvesten' }] },
+        ];
+        await renderApp({ url: HOUSE_URL, services });
+        expect(screen.getByText('huisvesten')).toBeOnTheScreen();
+        expect(screen.queryByRole('link')).toBeNull();
+    });
+
     test('links to the parts of a compound', async () => {
         const services = createFakeServices();
         const senses = [{ id: '1', translation: 'bicycle key', partOfSpeech: null, examples: [] }];
@@ -100,6 +110,14 @@ describe('search', () => {
         await user.type(screen.getByLabelText('Dutch word'), ' house ', { submitEditing: true });
         await user.press(await screen.findByRole('button', { name: 'Look it up as English' }));
         expect(await screen.findByText('de woning')).toBeOnTheScreen();
+    });
+
+    test('going back from a search returns to the entry below it', async () => {
+        const { user } = await renderApp({ element: <WordAlternatives word="house" lang="en" /> });
+        await user.press(screen.getByRole('link'));
+        await user.press(screen.getByRole('button', { name: 'Search the dictionary' }));
+        await user.press(screen.getByRole('button', { name: 'Back' }));
+        expect(screen.getByText('noun · plural huizen')).toBeOnTheScreen();
     });
 
     test('names the limit for more than 40 characters', async () => {

@@ -10,7 +10,7 @@ describe('Settings', () => {
         ['NL → EN', { defaultDirection: 'nl-en' }],
         ['Auto-speak result', { autoSpeak: true }],
         ['Dark', { appearance: 'dark' }],
-        ['Nederlands', { interfaceLanguage: 'nl' }],
+        ['NL', { interfaceLanguage: 'nl' }],
     ])('pressing "%s" stores %o', async (label, expectedSettings) => {
         const { user } = await renderApp({ url: '/settings' });
         await user.press(screen.getByText(label));

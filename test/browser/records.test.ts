@@ -118,7 +118,7 @@ describeInBrowser([NEEDS_RESOURCES], 'dictionary, favorites and history', () => 
         expect(await readSourceTexts(page)).toHaveLength(3);
     });
 
-    test('the row that takes the place of a swiped one is not shifted', async () => {
+    test('a row that is recycled after a swipe has no horizontal offset', async () => {
         const page = await openHistoryWithThreeItems();
         const restingBox = await page.getByText('Second').boundingBox();
         await dragRowLeft(page, 'Second', 220);
