@@ -1,13 +1,12 @@
 import type { Language } from '~/modules/language';
 
 import { getInitialCase } from '~/modules/translator/letter-case';
-import { findWord, findWordInShard } from '../find-word';
-import type { Gloss, WordShard } from '../lexicon-format';
+import { findWord, selectWordRow } from '../find-word';
+import type { Gloss } from '../lexicon-format';
 import { findWords, getWordKey } from '../lookup-keys';
-import type { ShardReader } from '../shard-reader';
+import type { ResolvedWordRow, ShardReader } from '../shard-reader';
 import { joinCompoundGlosses, splitCompound } from '../split-compound';
 
-const MAX_PHRASE_WORD_COUNT = 6;
 const MAX_NAME_LENGTH = 9;
 
 /** A word or phrase of the source. It stays as it is when `glosses` is empty. */
@@ -43,8 +42,8 @@ function splitIntoRuns(text: string): { runs: WordRun[]; trailing: string } {
 
 type Match = Omit<Unit, 'separator'>;
 
-function matchPhrase(shard: WordShard, source: string): Match | undefined {
-    const match = findWordInShard(shard, source);
+function matchPhrase(rows: ResolvedWordRow[], source: string): Match | undefined {
+    const match = selectWordRow(rows, source);
     if (!match?.glosses.length) {
         return undefined;
     }
@@ -65,19 +64,20 @@ async function glossUnknownWord(reader: ShardReader, word: string, lang: Languag
 /** Matches the start of `words`, and returns the words that remain. */
 async function matchNextUnit(reader: ShardReader, words: string[], lang: Language): Promise<[Match, string[]]> {
     const [firstWord] = words;
-    const shard = await reader.readWordShard(getWordKey(firstWord), lang);
-    for (let wordCount = Math.min(words.length, MAX_PHRASE_WORD_COUNT); wordCount > 1; wordCount--) {
-        const phrase = matchPhrase(shard, words.slice(0, wordCount).join(' '));
+    const rows = await reader.readWordRows(getWordKey(firstWord), lang);
+    const maxWordCount = Math.max(...rows.map(row => row.key.split(' ').length));
+    for (let wordCount = Math.min(words.length, maxWordCount); wordCount > 1; wordCount--) {
+        const phrase = matchPhrase(rows, words.slice(0, wordCount).join(' '));
         if (phrase) {
             return [phrase, words.slice(wordCount)];
         }
     }
     // The particle of a Dutch separable verb ends the clause: "ik bel je morgen op".
-    const separatedVerb = lang === 'nl' && words.length > 2 && matchPhrase(shard, `${firstWord} ${words[words.length - 1]}`);
+    const separatedVerb = lang === 'nl' && words.length > 2 && matchPhrase(rows, `${firstWord} ${words[words.length - 1]}`);
     if (separatedVerb && separatedVerb.glosses.every(([, partOfSpeech]) => partOfSpeech === 'verb')) {
         return [separatedVerb, words.slice(1, -1)];
     }
-    const word = matchPhrase(shard, firstWord) ?? { source: firstWord, glosses: await glossUnknownWord(reader, firstWord, lang) };
+    const word = matchPhrase(rows, firstWord) ?? { source: firstWord, glosses: await glossUnknownWord(reader, firstWord, lang) };
     return [word, words.slice(1)];
 }
 

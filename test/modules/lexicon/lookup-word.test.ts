@@ -138,13 +138,19 @@ describe('file reads', () => {
         expect((await lookupWord('house', 'en'))?.headword).toBe('house');
     });
 
-    test('the least recently used shard is evicted', async () => {
+    test.each([
+        ['the least recently used shard is evicted', 'readWordShard', 2],
+        ["a word's rows outlast the eviction of their shard", 'readWordRows', 1],
+    ] as const)('%s', async (_, method, expectedReadCount) => {
         const keys = Array.from({ length: MAX_CACHED_FILE_COUNT + 1 }, (_, index) => String(100 + index));
-        const readFileSpy = vi.fn(async (name: string) => JSON.stringify(name === 'index.json' ? { firstKeys: { 'words-en': keys } } : {}));
+        const shard = { rows: [[keys[0], [], [], 0]], entries: [] };
+        const readFileSpy = vi.fn(async (name: string) =>
+            JSON.stringify(name === 'index.json' ? { firstKeys: { 'words-en': keys } } : shard),
+        );
         const reader = createShardReader(readFileSpy);
         for (const key of [...keys, keys[0]]) {
-            await reader.readWordShard(key, 'en');
+            await reader[method](key, 'en');
         }
-        expect(readFileSpy.mock.calls.filter(([name]) => name === 'words-en-0.json')).toHaveLength(2);
+        expect(readFileSpy.mock.calls.filter(([name]) => name === 'words-en-0.json')).toHaveLength(expectedReadCount);
     });
 });
