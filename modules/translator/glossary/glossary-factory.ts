@@ -105,6 +105,18 @@ export function createGlossaryFactory(data: GlossaryData, language: Language): (
         const getSupportDistance = createContextResolver(wholeText, getCues);
         // Callers ask both methods about each sentence.
         const piecesBySentence = new Map<string, GlossaryPiece[]>();
+        const explanations = new Set<string>();
+
+        /** Callers ask about the sentences in text order, so the first occurrence keeps the explanation. */
+        function removeRepeatedExplanation(replacement: Replacement): Replacement {
+            if (replacement.explainedName === undefined) {
+                return replacement;
+            }
+            const explanation = replacement.text.toLowerCase();
+            const isRepeated = explanations.has(explanation);
+            explanations.add(explanation);
+            return isRepeated ? { ...replacement, text: replacement.explainedName } : replacement;
+        }
 
         function findPieces(text: string): GlossaryPiece[] {
             const sentence = { text, tokens: tokenizeText(text) };
@@ -114,7 +126,7 @@ export function createGlossaryFactory(data: GlossaryData, language: Language): (
                 const wordCount = match.pattern.words.length + Number(match.detachedVerbIndex !== undefined);
                 return supportDistance === undefined ? [] : [{ replacements, wordCount, supportDistance }];
             });
-            return splitIntoPieces(sentence, selectReplacements(candidates));
+            return splitIntoPieces(sentence, selectReplacements(candidates).map(removeRepeatedExplanation));
         }
 
         function rewriteSentence(sentence: string): GlossaryPiece[] {

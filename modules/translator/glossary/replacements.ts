@@ -13,6 +13,8 @@ export interface Replacement {
     text: string;
     /** Whether `text` is in the target language, and not a rewording in the source language. */
     isTranslation: boolean;
+    /** The dish or acronym that `text` explains. It stands alone once the text has explained it. */
+    explainedName?: string;
 }
 
 function coversSegment({ firstIndex, lastIndex }: Match, tokens: Token[]): boolean {
@@ -54,15 +56,22 @@ function getTermReplacements(match: Match, sentence: TokenizedSentence, grammar:
     const range = getCharacterRange(match, sentence);
     const name = sentence.text.slice(range.start, range.end);
     if (description !== undefined) {
-        return [{ ...range, text: `${name} (${renderTemplate(description, match.captures, grammar)})`, isTranslation: true }];
+        return [
+            {
+                ...range,
+                text: `${name} (${renderTemplate(description, match.captures, grammar)})`,
+                isTranslation: true,
+                explainedName: name,
+            },
+        ];
     }
+    const isAcronym = term?.toLowerCase().includes(`(${name.toLowerCase()})`);
     // In "burgerservicenummer (BSN)" the acronym follows its own expansion.
-    const isExplainedAcronym =
-        sentence.text.startsWith(`(${name})`, range.start - 1) && term?.toLowerCase().includes(`(${name.toLowerCase()})`);
-    if (term === undefined || isExplainedAcronym) {
+    if (term === undefined || (isAcronym && sentence.text.startsWith(`(${name})`, range.start - 1))) {
         return [];
     }
-    return [{ ...range, text: renderTemplate(term, match.captures, grammar), isTranslation: true }];
+    const text = renderTemplate(term, match.captures, grammar);
+    return [{ ...range, text, isTranslation: true, explainedName: isAcronym ? name : undefined }];
 }
 
 function getRewriteReplacements(match: Match, rewrite: string, sentence: TokenizedSentence, grammar: Grammar): Replacement[] {

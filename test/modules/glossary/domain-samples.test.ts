@@ -35,6 +35,7 @@ const DOMAIN_SAMPLES = {
         tax: ['Belastingdienst\n\nDe aanslag volgt in juni.', /tax (assessment|bill)/],
         timeAndWeather: ['Morgen valt er natte sneeuw.', /sleet/],
         utilities: ['Waar zit de groepenkast?', /fuse box/],
+        words: ['wisselgeld', /^change$/],
         work: ['Ik heb een auto van de zaak.', /company car/],
     },
     en: {
@@ -45,6 +46,7 @@ const DOMAIN_SAMPLES = {
         phrases: ['Bless you!', /^Gezondheid!$/],
         signs: ['OUT OF ORDER', /^BUITEN GEBRUIK$/],
         travel: ['Do you have jump leads?', /startkabels/],
+        words: ['bill', /^rekening$/],
     },
 };
 
@@ -54,10 +56,24 @@ const OTHER_SENSE_SAMPLES = {
         ['De spits scoorde in de laatste minuut.', /striker/, /rush hour/],
         ['Zwemmen is op eigen risico.', /own risk/, /deductible/],
         ['Mijn advocaat belt de rechter.', /lawyer|attorney/, /liqueur/],
+        ['Er staat een rood huis op de hoek.', /red house/, /balance/],
+        ['Die kies ik.', /choose|pick/, /molar/],
+        ['Stuur de factuur van de fiets naar mij.', /^Send/, /handlebars/i],
+        ['Het is een tikkie koud.', /cold/, /payment/],
+        ['Laat de saus op een laag pitje sudderen.', /low heat/, /burner/],
+        ['Mijn naam is Haas.', /Haas/, /nothing/],
+        ['We hebben geen kaas gegeten vandaag.', /cheese/, /sense/],
+        ['Uw vaste contract loopt af. Daarna geldt een variabel tarief.', /fixed-rate contract /, /permanent/],
     ],
     en: [
         ['I would like a piece of cake.', /taart|cake/, /makkie/],
         ['You could break a leg on those stairs.', /been/, /succes/],
+        ['We will miss the boat to Texel.', /boot/, /kans/],
+        ['Can you come down with me?', /beneden/, /pakken/],
+        ['He hit the road sign.', /bord/, /achter/],
+        ['I love the food in Turkey, especially the chicken.', /Turkije/, /kalkoen/],
+        ['I need a stamp in my passport.', /stempel/, /postzegel/],
+        ["Right. Let's go.", /gaan/, /rechts/i],
     ],
 };
 

@@ -27,6 +27,7 @@ import snacks from './nl/snacks.json';
 import tax from './nl/tax.json';
 import timeAndWeather from './nl/time-and-weather.json';
 import utilities from './nl/utilities.json';
+import words from './nl/words.json';
 import work from './nl/work.json';
 import topics from './topics/nl.json';
 
@@ -59,6 +60,7 @@ export const DUTCH_DATA: GlossaryData = {
         tax,
         timeAndWeather,
         utilities,
+        words,
         work,
     },
     grammar,

@@ -6,6 +6,7 @@ import idioms from './en/idioms.json';
 import phrases from './en/phrases.json';
 import signs from './en/signs.json';
 import travel from './en/travel.json';
+import words from './en/words.json';
 import grammar from './grammar/en.json';
 import topics from './topics/en.json';
 
@@ -18,6 +19,7 @@ export const ENGLISH_DATA: GlossaryData = {
         phrases,
         signs,
         travel,
+        words,
     },
     grammar,
     topics,
