@@ -11,6 +11,12 @@ const CONTINUATION_WORDS: Record<Language, ReadonlySet<string>> = {
         hoewel tenzij indien wegens volgens vanaf sinds door bij wordt worden &`),
 };
 
+/** Words that usually need a continuation, but can also end a phrase. */
+const PARTICLES: Record<Language, ReadonlySet<string>> = {
+    en: createWordSet('on in about near since before after next last every'),
+    nl: createWordSet('op in aan uit over voor na om tegen'),
+};
+
 /** Words that are not names, so that a capital marks the start of a sentence. */
 const SENTENCE_OPENERS: Record<Language, ReadonlySet<string>> = {
     en: createWordSet(`
@@ -28,6 +34,10 @@ const SENTENCE_OPENERS: Record<Language, ReadonlySet<string>> = {
 export function isContinuationWord(word: string, language: Language): boolean {
     // A capital "A" is a label ("Gate A") far more often than an article at the end of a line.
     return word !== 'A' && CONTINUATION_WORDS[language].has(word.toLowerCase());
+}
+
+export function isParticle(word: string, language: Language): boolean {
+    return PARTICLES[language].has(word);
 }
 
 const CAPITALIZED_FIRST_WORD = /^["'“‘„([]*(\p{Lu}\p{Ll}*)(?![\p{L}\d.-])/u;

@@ -1,7 +1,7 @@
 import type { Language } from '~/modules/language';
 import { getInitialCase, hasLetters, isAllCapitals } from '~/modules/translator/letter-case';
 import { getAbbreviationKind } from './abbreviations';
-import { isContinuationWord, startsWithSentenceOpener } from './function-words';
+import { isContinuationWord, isParticle, startsWithSentenceOpener } from './function-words';
 import type { Line } from './lines';
 import { getWordBefore } from './neighbor-words';
 import {
@@ -14,6 +14,7 @@ import {
     startsInLowerCase,
     type ParagraphLayout,
 } from './paragraph-layout';
+import { continuesNotice } from './sign-lines';
 import type { TextRange } from './text-range';
 
 interface LineBreak {
@@ -52,7 +53,7 @@ function needsContinuation({ line, next, lastWord, isFull, layout, language }: L
 }
 
 /** Decides a break whose words prove nothing, by the line's width and the next line's letter case. */
-function isWrapByShape({ line, next, lastWord, isFull, reachesSentenceEnd, layout }: LineBreak): boolean {
+function isWrapByShape({ line, next, lastWord, isFull, reachesSentenceEnd, layout, language }: LineBreak): boolean {
     const isFullProse = isFull && layout.width >= MIN_PROSE_WIDTH;
     const hasSeveralWords = line.content !== lastWord;
     if (lastWord.endsWith(':') || PRICE.test(lastWord) || isFieldLine(next)) {
@@ -60,7 +61,8 @@ function isWrapByShape({ line, next, lastWord, isFull, reachesSentenceEnd, layou
     }
     if (!startsInLowerCase(next)) {
         const isInCapitals = isAllCapitals(line.content) && isAllCapitals(next.content);
-        return reachesSentenceEnd && isFull && (layout.hasBrokenSentence || isInCapitals || (isFullProse && !layout.isCapitalizedList));
+        const isProse = layout.hasBrokenSentence || isParticle(lastWord, language) || (isFullProse && !layout.isCapitalizedList);
+        return reachesSentenceEnd && isFull && (isProse || isInCapitals);
     }
     if (layout.startsInLowerCase) {
         return reachesSentenceEnd && (isFullProse || (isFull && hasSeveralWords && !/[?!]$/.test(next.content)));
@@ -83,6 +85,9 @@ function isWrap(lineBreak: LineBreak): boolean {
         return isWrapAfterPunctuation(lineBreak);
     }
     if ((layout.isRunningText && isFull && !isFieldLine(next)) || needsContinuation(lineBreak)) {
+        return true;
+    }
+    if (layout.isSign && continuesNotice(line.content, next.content, language)) {
         return true;
     }
     return !startsWithSentenceOpener(next.content, language) && isWrapByShape(lineBreak);

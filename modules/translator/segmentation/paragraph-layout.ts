@@ -1,6 +1,7 @@
 import { getInitialCase } from '~/modules/translator/letter-case';
 import type { Line } from './lines';
 import { getTextAfter } from './neighbor-words';
+import { isSign } from './sign-lines';
 
 /** The evidence that a whole paragraph gives about its line breaks. */
 export interface ParagraphLayout {
@@ -14,6 +15,7 @@ export interface ParagraphLayout {
     isRunningText: boolean;
     /** Whether three or more lines all start with a capital and at most the last has a sentence end, as in a menu. */
     isCapitalizedList: boolean;
+    isSign: boolean;
 }
 
 /** No page or mail client wraps at more characters than this. */
@@ -74,5 +76,6 @@ export function measureParagraph(lines: Line[]): ParagraphLayout {
         hasBrokenSentence: brokenPairs.length > 0,
         isRunningText: hasPeriod && fullBrokenCount >= Math.max(2, lines.length / 3),
         isCapitalizedList: lines.length > 2 && !lines.some(startsInLowerCase) && !lines.slice(0, -1).some(hasSentenceEnd),
+        isSign: isSign(lines),
     };
 }

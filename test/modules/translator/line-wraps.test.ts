@@ -25,6 +25,40 @@ describe('wrapped lines', () => {
     });
 });
 
+describe('a line that ends in a preposition', () => {
+    test('continues with a capitalized word', () => {
+        expect(listSentences('It has been broken since\nMonday. Can you come?', 'en')).toEqual([
+            'It has been broken since Monday.',
+            'Can you come?',
+        ]);
+    });
+
+    test('stays separate when it is a short heading', () => {
+        expect(listSentences('Let op\nFietsen worden hier verwijderd.')).toHaveLength(2);
+    });
+});
+
+describe('the lines of a sign', () => {
+    test.each([
+        ['nl', 'VERBODEN\nTOEGANG'],
+        ['nl', 'DEZE KASSA\nIS GESLOTEN'],
+        ['nl', 'Geen fietsen\ntegen het raam\nplaatsen'],
+        ['en', 'NO\nENTRY'],
+        ['en', 'DO NOT\nDISTURB'],
+    ] as const)('%s: %j is one notice', (language, text) => {
+        expect(listSentences(text, language)).toEqual([text.replaceAll('\n', ' ')]);
+    });
+
+    test.each([
+        ['nl', 'KOFFIE\nTHEE\nMELK'],
+        ['nl', 'SCHOENEN\nOP IS OP'],
+        ['en', 'NO ENTRY\nSTAFF ONLY'],
+        ['en', 'YES\nNO\nMAYBE'],
+    ] as const)('%s: %j stays separate', (language, text) => {
+        expect(listSentences(text, language)).toEqual(text.split('\n'));
+    });
+});
+
 describe('a hyphen at the end of a line', () => {
     test.each([
         ['nl', 'verzeke-\nring', 'verzekering'],
