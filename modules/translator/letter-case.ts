@@ -41,7 +41,8 @@ function lowerCaseInitial(translation: string, source: string): string {
     if (FIXED_CAPITAL.test(firstWord) || ENGLISH_PROPER_NOUN.test(firstWord) || source.match(WORD)?.includes(firstWord)) {
         return translation;
     }
-    return translation.replace(INITIAL_LETTER, (_, prefix: string, letter: string) => prefix + letter.toLowerCase());
+    // The capital of "Eén" has no accent.
+    return translation.replace(/^Eén/, 'één').replace(INITIAL_LETTER, (_, prefix: string, letter: string) => prefix + letter.toLowerCase());
 }
 
 /** Returns `translation` in the letter case of `source`: all capitals, an initial capital, or a lower-case initial. */

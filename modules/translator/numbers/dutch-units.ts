@@ -12,6 +12,13 @@ const UNIT_HINT = /ons|pond|kwartier/i;
 const MEASURE = new RegExp(`(?<![a-zà-ÿ\\d£]|\\d[.,/])(${QUANTITY}) ?(ons|pond|kwartier)(jes?)?\\b`, 'gi');
 /** Written like a clock time: "duurt 1u45". */
 const DURATION = /\b((?:duurt|duurde|duren|reistijd:?) (?:\w+ )?)(\d\d?)(?:u| uur )([0-5]\d)\b(?! min)/gi;
+const PLURAL_TIME_UNITS: Record<string, string> = { minuut: 'minuten', dag: 'dagen', week: 'weken', maand: 'maanden', jaar: 'jaar' };
+/** "een week of drie" is an estimate, and "een week of drie dagen" a choice. */
+const ESTIMATE = new RegExp(
+    `\\b[Ee]en (${Object.keys(PLURAL_TIME_UNITS).join('|')}) of (?!een|twee)(${CARDINAL}|\\d+)\\b` +
+        `(?! (?:uur|${Object.values(PLURAL_TIME_UNITS).join('|')}))`,
+    'g',
+);
 
 const STERLING_CONTEXT = /£|sterling|\b(?:Brits|Engels|Egyptisch)e? pond|Londen|Engeland|wissel|koers|biljet|briefje|\bcontant|\bboete/i;
 const FOLLOWS_WEIGHT_CUE = /\b(?:weeg|weegt|wegen|woog|gewicht|doe \w*\s?maar|graag|mag ik)\b/i;
@@ -55,6 +62,8 @@ function convertMeasure({ groups, before, after }: MatchInContext, sentence: str
 
 /** Rewrites Dutch units that have no English equivalent: an "ons" is 100 grams, a "pond" 500, and "drie kwartier" 45 minutes. */
 export function rewriteDutchUnits(sentence: string): string {
-    const text = sentence.replace(DURATION, '$1$2 uur en $3 minuten');
+    const text = sentence
+        .replace(DURATION, '$1$2 uur en $3 minuten')
+        .replace(ESTIMATE, (_, unit: string, count: string) => `ongeveer ${count} ${PLURAL_TIME_UNITS[unit]}`);
     return UNIT_HINT.test(text) ? replaceInContext(text, MEASURE, match => convertMeasure(match, text)) : text;
 }

@@ -2,6 +2,7 @@ import type { Language } from '~/modules/language';
 import { matchLetterCase } from '~/modules/translator/letter-case';
 import { convertSeparators, correctSeparators } from '~/modules/translator/numbers/separators';
 import { splitAtClauses } from '~/modules/translator/segmentation/split-at-clauses';
+import { findSubstitutedTerms, protectLocalizedTerms } from '~/modules/translator/spans/localized-terms';
 import { findLostNumericTokens, protectNumericTokens } from '~/modules/translator/spans/numeric-spans';
 import type { SpanTable } from '~/modules/translator/spans/span-table';
 import { isDegenerateOutput } from './degenerate-output';
@@ -44,7 +45,7 @@ async function translateWithPlaceholders(maskedText: string, context: MaskedTran
 
 /**
  * Translates `maskedText` into text with the same placeholders and numbers. Ordinary text takes one pass of the model. An output that
- * lost a span or a number is translated again with placeholders, and a degenerate one in smaller pieces.
+ * lost a span, a number or a unit is translated again with placeholders, and a degenerate one in smaller pieces.
  */
 export async function translateMaskedText(maskedText: string, context: MaskedTranslationContext): Promise<string> {
     const { source, spans, runModel } = context;
@@ -58,9 +59,11 @@ export async function translateMaskedText(maskedText: string, context: MaskedTra
     }
     const maskedOutput = spans.maskInlineTexts(maskedText, output);
     const lostTokens = findLostNumericTokens(spans.removePlaceholders(maskedText), spans.removePlaceholders(maskedOutput), source);
-    if (lostTokens.length === 0 && spans.hasSamePlaceholders(maskedText, maskedOutput)) {
+    const lostTerms = findSubstitutedTerms(maskedText, output, source);
+    if (lostTokens.length === 0 && lostTerms.length === 0 && spans.hasSamePlaceholders(maskedText, maskedOutput)) {
         return correctSeparators(maskedText, maskedOutput, source);
     }
-    const retryText = protectNumericTokens(maskedText, lostTokens, source, spans.protectSpan);
+    const textWithMaskedTerms = protectLocalizedTerms(maskedText, lostTerms, spans.protectSpan);
+    const retryText = protectNumericTokens(textWithMaskedTerms, lostTokens, source, spans.protectSpan);
     return retryText === modelText ? translateInPieces(maskedText, context) : translateWithPlaceholders(retryText, context);
 }

@@ -22,7 +22,7 @@ const TRAILING_PRICE = /(?: [-–])? (?:[€$£] ?\d+(?:[.,]\d+)*|\d+[.,]\d\d?(?
 const GOVERNS_PRICE = new RegExp(
     `\\d$|\\b${joinAlternatives(`
         is are was costs? of for from to at only pay paid owe me you and about
-        zijn kost kosten bedraagt van voor vanaf tot om slechts dan je u en nog`)}$`,
+        zijn kost kosten bedraagt van voor vanaf v\\.a\\. tot om slechts dan je u en nog`)}$`,
     'i',
 );
 /** A text with a subject is a sentence and not a line of a price list. */

@@ -11,6 +11,8 @@ interface LanguageRules {
 }
 
 const DUTCH_DAY_PART = /ochtend|morgens|vanmorgen|middag|avond|nacht|\b[ap]\.?m\b/i;
+/** "Hallo, met Peter", with the name masked. */
+const TELEPHONE_GREETING = /^([Hh]allo|[Hh]oi|Dag|[Gg]oede(?:morgen|middag|navond)),? met(?= [A-Z]+\d(?:[.,!]|$| van ))/;
 const MERIDIEM = /(?<=\d) ?(?:[ap]\.m\.?|[ap]m\b)/gi;
 
 /** Rewrites "€ 25,-" as "€ 25", and "½ pond" as "0,5 pond". */
@@ -23,6 +25,11 @@ function removeGuessedMeridiems(dutchText: string, output: string): string {
     return DUTCH_DAY_PART.test(dutchText) || /\b(?:1[3-9]|2\d) ?u/.test(dutchText) ? output : output.replace(MERIDIEM, '');
 }
 
+/** Removes a currency that the source does not name: "een miljard" is not "a billion dollars". */
+function removeGuessedDollars(dutchText: string, output: string): string {
+    return /dollar|\$|USD/i.test(dutchText) ? output : output.replace(/(hundred|thousand|illion) (?:dollars|bucks)\b/g, '$1');
+}
+
 /** The model often leaves "Mr" and "Mrs" in a Dutch sentence. */
 function translateEnglishTitles(output: string): string {
     return output
@@ -31,16 +38,22 @@ function translateEnglishTitles(output: string): string {
         .replace(/\bMr\b\.?(?= )/g, 'meneer');
 }
 
+/** Alone, a name can come back as a Wikipedia heading: "Smith" gives "Categorie: Smith". */
+function removeCategoryLabel(englishText: string, output: string): string {
+    return /categor/i.test(englishText) ? output : output.replace(/^Categorie: ?/, '');
+}
+
 export const LANGUAGE_RULES: Record<Language, LanguageRules> = {
     en: {
         normalizeNotation: sentence => sentence.replace(/(?<=^|[\s$£€])\.(?=\d)/g, '0.'),
         // Dutch has one title for women, and the model drops "Ms".
         rewriteSource: maskedText => maskedText.replace(/\b(?:Ms\.?|Miss)(?= [A-Z]+\d)/g, 'Mrs.'),
-        correctOutput: (_, maskedOutput) => translateEnglishTitles(maskedOutput),
+        correctOutput: (maskedText, maskedOutput) => translateEnglishTitles(removeCategoryLabel(maskedText, maskedOutput)),
     },
     nl: {
         normalizeNotation: normalizeDutchNotation,
-        rewriteSource: rewriteDutchUnits,
-        correctOutput: (maskedText, maskedOutput, spans) => spans.correctEnglishArticles(removeGuessedMeridiems(maskedText, maskedOutput)),
+        rewriteSource: maskedText => rewriteDutchUnits(maskedText.replace(TELEPHONE_GREETING, '$1, u spreekt met')),
+        correctOutput: (maskedText, maskedOutput, spans) =>
+            spans.correctEnglishArticles(removeGuessedDollars(maskedText, removeGuessedMeridiems(maskedText, maskedOutput))),
     },
 };

@@ -1,9 +1,9 @@
 import type { Language } from '~/modules/language';
 import { capitalizeInitial, matchLetterCase } from '~/modules/translator/letter-case';
 import type { ModelInput, TranslateSentence } from '~/modules/translator/neural/model-input';
-import { joinAlternatives } from '~/modules/translator/patterns';
 import { applyCue, type Cue } from './cue';
 import { isDegenerateOutput } from './degenerate-output';
+import { findImperativePrefix } from './instructions';
 import { removeSubtitleArtifacts } from './subtitle-artifacts';
 
 export interface ModelOptions {
@@ -15,13 +15,6 @@ export interface ModelOptions {
 const SINGLE_WORD = /^(\p{L}\p{Ll}{2,})[.!?]*$/u;
 const PERIOD_AFTER_TWO_WORDS = /^([^\s.]+(?: [^\s.]+)?)\.$/;
 const DUTCH_WORD_CUE: Cue = { text: 'Het woord:', targetPrefix: 'The word:' };
-const STARTS_WITH_GERUND = /^(?!Bring|During|Nothing)[A-Z][a-z]{2,}ing /;
-const FINITE_CLAUSE = /\b(?:is|zijn|was|kan|kunnen|moet|moeten|mag|mogen|heeft|hebben|wordt|worden|te)\b/;
-const INFINITIVE_INSTRUCTION = new RegExp(
-    `^(?:\\S+ ){1,7}(?:aan|af|dicht|in|mee|op|terug|toe|uit|vrij|weg|achter|schoon)?${joinAlternatives(`
-        houden sluiten bewaren plaatsen gebruiken wassen laten melden trekken zetten doen nemen schudden scannen tonen dragen leggen
-        hangen vegen spoelen ruimen leveren vullen voegen drukken wachten bellen kloppen gooien brengen schakelen`)}(?:,? alstublieft)?[.!]?$`,
-);
 
 /** Returns the spelling of `text` that the model translates best. The caller restores the letter case and the punctuation. */
 function normalizeModelText(text: string, source: Language): string {
@@ -33,16 +26,17 @@ function normalizeModelText(text: string, source: Language): string {
     return SINGLE_WORD.test(text) ? text : capitalizeInitial(text);
 }
 
-/** Returns the input for a second pass when `output` shows that the model misread the kind of `dutchText`. */
-function findCorrectiveInput(dutchText: string, output: string): ModelInput | undefined {
+/** Translates `dutchText` again when `output` shows that the model misread its kind. Returns an empty string otherwise. */
+async function retranslateMisreadText(dutchText: string, output: string, translateInput: TranslateSentence): Promise<string> {
     // Alone, a Dutch word that is also an English one ("room", "links") is copied.
     const copiedWord = output === dutchText ? SINGLE_WORD.exec(dutchText)?.[1] : undefined;
     if (copiedWord !== undefined) {
-        return applyCue(DUTCH_WORD_CUE, copiedWord.toLowerCase());
+        return translateInput(applyCue(DUTCH_WORD_CUE, copiedWord.toLowerCase()));
     }
-    // Dutch signs give instructions in the infinitive: "Deur gesloten houden" is not "Keeping the door closed".
-    const isInstruction = STARTS_WITH_GERUND.test(output) && INFINITIVE_INSTRUCTION.test(dutchText) && !FINITE_CLAUSE.test(dutchText);
-    return isInstruction ? { text: dutchText, targetPrefix: 'Please' } : undefined;
+    const targetPrefix = findImperativePrefix(dutchText, output);
+    const instruction = targetPrefix === undefined ? '' : await translateInput({ text: dutchText, targetPrefix });
+    // The model's output excludes `targetPrefix`, whose negation is part of the meaning.
+    return instruction && targetPrefix?.endsWith(' not') ? `${targetPrefix} ${instruction}` : instruction;
 }
 
 /** Runs `text` through the model and returns one answer. */
@@ -55,6 +49,6 @@ export async function runModel(text: string, { source, cue, translateSentence }:
         return isDegenerateOutput(modelText, cuedOutput) ? translateInput({ text: modelText }) : cuedOutput;
     }
     const output = await translateInput({ text: modelText });
-    const correctiveInput = source === 'nl' ? findCorrectiveInput(modelText, output) : undefined;
-    return correctiveInput ? matchLetterCase(modelText, await translateInput(correctiveInput)) || output : output;
+    const correctedOutput = source === 'nl' ? await retranslateMisreadText(modelText, output, translateInput) : '';
+    return correctedOutput ? matchLetterCase(modelText, correctedOutput) : output;
 }

@@ -10,6 +10,7 @@ import { protectNames } from '~/modules/translator/spans/names';
 import { SpanTable } from '~/modules/translator/spans/span-table';
 import { protectVerbatimSpans } from '~/modules/translator/spans/verbatim-spans';
 import { convertToSentenceCase } from './capitals';
+import { insertClauseCommas } from './chat-punctuation';
 import { translateMaskedText } from './checked-translation';
 import { matchFinalPunctuation } from './final-punctuation';
 import { splitFrame } from './frame';
@@ -44,9 +45,9 @@ export async function runSentencePipeline(sentence: string, options: SentenceOpt
     const spans = new SpanTable(body);
     const maskedText = protectNames(protectVerbatimSpans(body, spans.protectSpan), source, spans.protectSpan);
     const isInCapitals = isAllCapitals(spans.removePlaceholders(maskedText));
-    const casedText = isInCapitals ? convertToSentenceCase(maskedText, source) : maskedText;
+    const normalizedText = isInCapitals ? convertToSentenceCase(maskedText, source) : insertClauseCommas(maskedText, source);
 
-    const maskedTranslation = glossary.findTranslation(casedText) ?? (await translateWithModel(casedText, spans, options));
+    const maskedTranslation = glossary.findTranslation(normalizedText) ?? (await translateWithModel(normalizedText, spans, options));
     const translation = spans.restoreSpans(maskedTranslation, text => {
         const addressedText = formality ? convertFormality(text, formality) : text;
         return isInCapitals ? addressedText.toUpperCase() : matchLetterCase(body, addressedText);

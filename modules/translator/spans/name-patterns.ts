@@ -14,3 +14,6 @@ const PARTICLES = "(?:(?:[Vv]an|[Dd]e[nr]?|[Tt]e[nr]|(?<=[Vv]an )het|'t|von|el) 
 export const NAME_WORD = `(?!${NON_NAME}(?!${LETTER}))(?:O')?[A-ZÀ-ÞĀ-ž]${LETTER}*[a-zß-ž](?!${LETTER}|\\d)`;
 export const SURNAME = `${PARTICLES}${NAME_WORD}(?:-${PARTICLES}${NAME_WORD})?`;
 export const INITIALS = '(?:(?:(?:[A-Z]|Th|Chr|IJ)\\. ?){1,5})';
+/** The label of a form field whose value is a name. */
+export const DUTCH_NAME_LABEL = joinAlternatives(`
+    [Nn]aam (?:Voor|Achter|Roep|Familie)naam Contactpersoon Behandeld.door (?:Woon|Geboorte|Pleeg|Vestigings)plaats`);

@@ -2,8 +2,9 @@ import type { Language } from '~/modules/language';
 import { isAllCapitals } from '~/modules/translator/letter-case';
 import { joinAlternatives, replaceInContext, type MatchInContext } from '~/modules/translator/patterns';
 import { AMBIGUOUS_GIVEN_NAMES, GIVEN_NAMES } from './given-names';
-import { INITIALS, LETTER, NAME_WORD, SURNAME } from './name-patterns';
+import { DUTCH_NAME_LABEL, INITIALS, LETTER, NAME_WORD, SURNAME } from './name-patterns';
 import type { ProtectSpan } from './span-table';
+import { SURNAME_WITH_PARTICLE, SURNAME_WITHOUT_PARTICLE } from './surnames';
 
 /** The first group of `pattern` is the text that introduces the name, possibly empty, and the second group is the name. */
 interface NameRule {
@@ -39,6 +40,13 @@ const ADDRESSEE_NOUN = joinAlternatives(`
 /** Dutch writes a common noun in lower case, so a capital after a greeting marks a name, the usual addressees aside. */
 const DUTCH_GREETING_RULE: NameRule = { pattern: new RegExp(`^((?:Beste|Lieve|Hoi) )(?!${ADDRESSEE_NOUN})(${NAME_WORD})(?=[,!]$)`, 'g') };
 
+const DUTCH_FIELD_RULE: NameRule = { pattern: new RegExp(`^(${DUTCH_NAME_LABEL}: )(${SURNAME}(?: ${SURNAME})?)$`, 'g') };
+/** A capital shows a surname after a particle ("De Vries") or inside a sentence ("Met Bakker"). "Bakker" alone may be the noun. */
+const DUTCH_SURNAME_RULE: NameRule = {
+    pattern: new RegExp(`\\b()(${SURNAME_WITH_PARTICLE}|${SURNAME_WITHOUT_PARTICLE})(?!${LETTER}|[ -][A-Z])`, 'g'),
+    isName: ({ groups: [, name = ''], before }) => name.includes(' ') || (/[a-z] $/.test(before) && !/\b(?:de|onze) $/i.test(before)),
+};
+
 const ENGLISH_STREET_RULE: NameRule = {
     pattern: new RegExp(`([a-z\\d,] )(?=[A-Z])((?:${NAME_WORD} ){1,2}(?:Street|Road|Avenue|Lane|Crescent|Terrace|Boulevard))\\b`, 'g'),
 };
@@ -66,7 +74,16 @@ const INITIALS_RULE: NameRule = {
 
 const NAME_RULES: Record<Language, NameRule[]> = {
     en: [ENGLISH_TITLE_RULE, LOWER_CASE_TITLE_RULE, ENGLISH_STREET_RULE, GIVEN_NAME_RULE, INITIALS_RULE],
-    nl: [DUTCH_TITLE_RULE, DUTCH_GREETING_RULE, LOWER_CASE_TITLE_RULE, DUTCH_STREET_RULE, GIVEN_NAME_RULE, INITIALS_RULE],
+    nl: [
+        DUTCH_TITLE_RULE,
+        DUTCH_GREETING_RULE,
+        DUTCH_FIELD_RULE,
+        LOWER_CASE_TITLE_RULE,
+        DUTCH_STREET_RULE,
+        GIVEN_NAME_RULE,
+        INITIALS_RULE,
+        DUTCH_SURNAME_RULE,
+    ],
 };
 
 /** Masks the names of people and streets, which the model would translate when they are also words ("Mrs. Long", "Anna Bakker"). */
@@ -74,7 +91,7 @@ export function protectNames(sentence: string, language: Language, protectSpan: 
     let maskedText = sentence;
     for (const { pattern, isName } of isAllCapitals(sentence) ? [ALL_CAPITALS_TITLE_RULE] : NAME_RULES[language]) {
         maskedText = replaceInContext(maskedText, pattern, match => {
-            const [introduction, name = ''] = match.groups;
+            const [introduction = '', name = ''] = match.groups;
             return isName?.(match) === false
                 ? undefined
                 : introduction + protectSpan({ translation: name, isVerbatim: true, inlineText: name });

@@ -75,7 +75,9 @@ export class SpanTable {
     correctEnglishArticles(maskedText: string): string {
         return maskedText.replace(/\b([Aa])n? (?=([A-Z]+\d+))/g, (article, initial: string, placeholder: string) => {
             const word = this.replacePlaceholders(placeholder, span => (span.isVerbatim ? undefined : span.translation));
-            return word === placeholder ? article : initial + (/^(?!eu|one|u[nrst][aeiu])(?:[aeiou]|hour)/i.test(word) ? 'n ' : ' ');
+            return word === placeholder
+                ? article
+                : initial + (/^(?!eu|one|uni(?!n)|u[rst][aeiu])(?:[aeiou]|hour)/i.test(word) ? 'n ' : ' ');
         });
     }
 

@@ -11,10 +11,20 @@ const HANDLE_OR_HASHTAG = String.raw`[@#]\p{L}[\p{L}\d_]*`;
 const SOURCE_CODE = String.raw`\x60[^\x60]+\x60|\{{1,2}\w+\}{1,2}|\p{L}+(?:_[\p{L}\d]+)+`;
 const IBAN = String.raw`[A-Z]{2}\d\d ?[A-Z\d]{4}(?: ?\d{4}){2,6}(?: ?\d{1,3}(?!\d))?`;
 const PHONE_NUMBER = String.raw`(?:\+\d|\(\d{3,4}\)|0(?!\d[-.]\d\d[-.]\d))(?:[ -]?(?:\(0\) ?)?\d){7,13}(?![.,:]?\d)`;
-const ADDRESS_KINDS = [WEB_ADDRESS, EMAIL_ADDRESS, DOMAIN_OR_FILE_NAME, HANDLE_OR_HASHTAG, SOURCE_CODE, IBAN, PHONE_NUMBER];
+const FEET_AND_INCHES = String.raw`\d' ?\d\d?"`;
+const ADDRESS_KINDS = [
+    WEB_ADDRESS,
+    EMAIL_ADDRESS,
+    DOMAIN_OR_FILE_NAME,
+    HANDLE_OR_HASHTAG,
+    SOURCE_CODE,
+    IBAN,
+    PHONE_NUMBER,
+    FEET_AND_INCHES,
+];
 
 /** Each hint is a cheap test that spares most sentences the full pattern. */
-const ADDRESS_HINT = /[@#_`{]|\.[a-zA-Z]{2}|:\/|\d[\d ()-]{7}/;
+const ADDRESS_HINT = /[@#_`{]|\.[a-zA-Z]{2}|:\/|\d[\d ()-]{7}|\d'/;
 const ADDRESS = new RegExp(String.raw`(?<![\p{L}\d]|\d[.,:/-])(?:${ADDRESS_KINDS.join('|')})(?!\d)`, 'gu');
 const OVERLONG_WORDS = /(?<![^\s,;])[^\s,;]{64,}/g;
 

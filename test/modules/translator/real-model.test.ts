@@ -31,6 +31,24 @@ describeRequiring([NEEDS_RESOURCES], 'the pipeline with the real model', () => {
         ['IK WOON IN DEN HAAG', /^I LIVE IN THE HAGUE$/],
         ['Schoenen uittrekken', /^Take /],
         ['roof', /^robbery$/],
+        ['Het is 10 kilometer.', /10 kilometers/],
+        ['Het is een kilometer verderop.', /(a|one) kilometer /],
+        ['Ik ben tien kilo afgevallen.', /ten kilos/],
+        ['Het water is drie meter diep.', /three meters deep/],
+        ['Het is een miljard waard.', /a billion\.$/],
+        ['Deze pagina is alleen in het Nederlands beschikbaar.', / in Dutch/],
+        ['Wilt u hier niet roken?', /^Could you please not smoke/],
+        ['Niet aankomen met natte handen', /^(Do not|Don't) /],
+        ['Innemen tijdens de maaltijd', /^Take /],
+        ['U krijgt een WW-uitkering.', /an unemployment/],
+        ['Het duurt een week of drie.', /about three weeks/],
+        ['Hallo, met Peter.', /this is Peter/],
+        ['De fiets van De Vries is gestolen.', /De Vries'|of De Vries/],
+        ['De Vries', /^De Vries$/],
+        ['Met Bakker.', /Bakker/],
+        ['Woonplaats: Huizen', /: Huizen$/],
+        ['Achternaam:\tVisser', /\tVisser$/],
+        ['is goed tot zo', /^all right, see you/],
     ])('Dutch "%s" matches %s', async (text, expected) => {
         expect(await translateWithModel(text, 'nl')).toMatch(expected);
     });
@@ -42,6 +60,13 @@ describeRequiring([NEEDS_RESOURCES], 'the pipeline with the real model', () => {
         ['It weighs 1.250 kg.', /1,250 kg/],
         ['Dear Ms Young,', /mevrouw Young,$/],
         ['Miss White is here.', /^Mevrouw White/],
+        ["It's five miles away.", /vijf mijl/],
+        ["It's two inches long.", /twee inch/],
+        ['The baby weighs seven pounds.', /zeven pond/],
+        [`I'm 5'11".`, /5'11"\.$/],
+        ['Smith', /^Smith$/],
+        ['one billion', /^één miljard$/],
+        ['sorry im late', /^sorry, ik ben te laat$/],
         ['Dear Mr. Cook,\n\nCan you come? I have your keys.', /Kunt u .* uw sleutels/],
     ])('English "%s" matches %s', async (text, expected) => {
         expect(await translateWithModel(text, 'en')).toMatch(expected);
