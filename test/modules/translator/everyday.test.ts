@@ -10,6 +10,9 @@ import { describeRequiring, NEEDS_RESOURCES } from '~/test/support/shared-data';
 import { startTestServer } from '~/test/support/test-server';
 import { buildRequest, fetchTranslation } from '~/test/support/translate-request';
 
+// Sorted, because the offline engine loads a model at each change of direction.
+const ROWS = [...readEverydayRows(), ...readEverydayRows('everyday-second-set.jsonl')].sort((a, b) => a.source.localeCompare(b.source));
+
 describeRequiring([NEEDS_RESOURCES], 'everyday inputs', () => {
     let server: Awaited<ReturnType<typeof startTestServer>>;
     let deviceDirectory: string;
@@ -27,13 +30,13 @@ describeRequiring([NEEDS_RESOURCES], 'everyday inputs', () => {
         await rm(deviceDirectory, { recursive: true });
     });
 
-    test.each(readEverydayRows())('server, $category: $text', async row => {
+    test.each(ROWS)('server, $category: $text', async row => {
         const { result } = await fetchTranslation(server.url, buildRequest(row.text, row.source));
 
         expect(findViolations(row, result)).toEqual([]);
     });
 
-    test.each(readEverydayRows())('offline, $category: $text', async row => {
+    test.each(ROWS)('offline, $category: $text', async row => {
         const { result } = await pack.translate(buildRequest(row.text, row.source));
 
         expect(findViolations(row, result)).toEqual([]);
