@@ -45,7 +45,7 @@ export class OcrService {
         });
     }
 
-    /** Returns the running recognizer, if there is one. */
+    /** Starts nothing when a recognizer is already running. */
     startRecognizer(): RecognizerProcess {
         if (!this.recognizer?.isRunning) {
             this.recognizer = new RecognizerProcess(this.languageDirectory, this.logger);

@@ -30,7 +30,10 @@ describeInBrowser([NEEDS_RESOURCES], 'camera', () => {
         onTestFinished(() => rm(directory, { recursive: true }));
         const cameraFile = path.join(directory, 'camera.mjpeg');
         await writeFile(cameraFile, await sharp(image).jpeg().toBuffer());
-        return openApp({ serverUrl: server.url, path: '/camera', cameraFile });
+        const page = await openApp({ serverUrl: server.url, path: '/camera', cameraFile });
+        // In a browser, expo-camera reports that it is ready before its first frame.
+        await page.waitForFunction("document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA");
+        return page;
     }
 
     async function importPhoto(page: Page, buffer: Buffer) {
@@ -68,7 +71,6 @@ describeInBrowser([NEEDS_RESOURCES], 'camera', () => {
 
     test('acceptance check 9: a sign captured offline stays pending, and is done after reconnecting', async () => {
         const page = await openCameraOn(sign);
-        await page.getByRole('button', { name: 'Take photo' }).waitFor();
         await setAirplaneMode(page, true);
         await page.getByRole('button', { name: 'Take photo' }).click();
         await page.getByRole('heading', { name: 'Pending' }).waitFor();
@@ -82,7 +84,6 @@ describeInBrowser([NEEDS_RESOURCES], 'camera', () => {
 
     test('the camera and a translated photo have no serious accessibility violations', async () => {
         const page = await openCameraOn(sign);
-        await page.getByRole('switch', { name: 'Torch' }).waitFor();
         expect(await findAccessibilityViolations(page)).toEqual([]);
 
         await page.getByRole('button', { name: 'Take photo' }).click();
