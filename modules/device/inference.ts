@@ -1,6 +1,16 @@
 import type { InferenceSession, Tensor } from 'onnxruntime-common';
 import type { ModelSession } from '~/modules/translator/neural/neural-model';
 
+/**
+ * Further threads would spin between the decoder's short steps and drain the battery. A memory pattern only suits fixed shapes, and an
+ * arena keeps the memory of the largest batch.
+ */
+export const DEVICE_SESSION_OPTIONS: InferenceSession.SessionOptions = {
+    intraOpNumThreads: 1,
+    enableMemPattern: false,
+    enableCpuMemArena: false,
+};
+
 /** Runs ONNX graphs on the device. */
 export interface InferenceRuntime {
     /** False where the app was built without the native runtime, as Expo Go is. */

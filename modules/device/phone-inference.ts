@@ -1,10 +1,7 @@
-import { Tensor, type InferenceSession } from 'onnxruntime-common';
+import { Tensor } from 'onnxruntime-common';
 import { AppState, NativeModules } from 'react-native';
 import type { FileStore } from './file-store';
-import { mapFeeds, type InferenceRuntime } from './inference';
-
-/** Further threads would spin between the decoder's short steps and drain the battery. A memory pattern only suits fixed shapes. */
-const SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1, enableMemPattern: false };
+import { DEVICE_SESSION_OPTIONS, mapFeeds, type InferenceRuntime } from './inference';
 
 /**
  * Evaluating the package loads its native library, and is a fatal error without the native module. `import()` would defer that too, but
@@ -40,7 +37,7 @@ export function createPhoneInference(files: FileStore): InferenceRuntime {
         async createSession(graphPath) {
             // The binding strips `file://` but does not decode the rest. The runtime maps the weights file beside the graph by itself.
             const graphUri = decodeURI(await files.getUri(graphPath));
-            const session = await loadRuntime().InferenceSession.create(graphUri, SESSION_OPTIONS);
+            const session = await loadRuntime().InferenceSession.create(graphUri, DEVICE_SESSION_OPTIONS);
             return { run: feeds => session.run(mapFeeds(feeds, removeByteOffset)), release: () => session.release() };
         },
         addMemoryPressureListener,

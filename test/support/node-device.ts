@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, readFile, realpath, rm, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { InferenceSession } from 'onnxruntime-node';
 import { writeAndClose, type FileStore, type FileWriter } from '~/modules/device/file-store';
-import { createNodeModelLoader } from '~/server/translation/node-model-loader';
+import { DEVICE_SESSION_OPTIONS } from '~/modules/device/inference';
 import { createFakeInference } from '~/test/fakes/fake-inference';
 import { computeNodeSha256, createMemoryIndexRepository } from './test-pack';
 
@@ -28,11 +29,11 @@ function createNodeFileStore(rootDirectory: string): FileStore {
     };
 }
 
-/** What the offline pack needs of a phone, in Node: files in `rootDirectory`, and onnxruntime-node on one thread. */
+/** What the offline pack needs of a phone, in Node: files in `rootDirectory`, and onnxruntime-node with the phone's options. */
 export function createNodeDevice(rootDirectory: string) {
     return {
         files: createNodeFileStore(rootDirectory),
-        inference: createFakeInference(createNodeModelLoader(rootDirectory).createSession),
+        inference: createFakeInference(graphPath => InferenceSession.create(join(rootDirectory, graphPath), DEVICE_SESSION_OPTIONS)),
         repository: createMemoryIndexRepository(),
         computeSha256: computeNodeSha256,
         findEarlierResults: async () => [],
