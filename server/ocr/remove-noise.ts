@@ -27,6 +27,8 @@ const DOUBTFUL_TEXT = { maxLength: 4, maxConfidence: 80 };
 /** These limits are multiples of the ascent. */
 const MAX_CHARACTER_WIDTH = 2.2;
 const MAX_NEIGHBOR_DISTANCE = { horizontal: 40, vertical: 6 };
+const MAX_OVERLAP_WIDTH = 3;
+
 const MAX_NEIGHBOR_ASCENT_RATIO = 1.7;
 const MAX_NEIGHBOR_COLOR_DIFFERENCE = { same: 0.25, any: 1.5 };
 const MAX_OVERLAP_FRACTION = 0.4;
@@ -84,6 +86,12 @@ export function isNeighbor(first: TextLine, second: TextLine, lighting: 'same' |
     );
 }
 
+function coverSameText(first: TextLine, second: TextLine): boolean {
+    const getMaxOverlap = (line: TextLine): number =>
+        Math.min(MAX_OVERLAP_FRACTION * getLineArea(line), MAX_OVERLAP_WIDTH * line.ascent ** 2);
+    return getOverlapArea(first, second) > Math.min(getMaxOverlap(first), getMaxOverlap(second));
+}
+
 /** Keeps certain text and the plausible text near it. Of two readings of one area, it keeps the better. */
 export function removeNoise(lines: RecognizedLine[]): RecognizedLine[] {
     const certainLines = lines.filter(isCertainText);
@@ -96,9 +104,7 @@ export function removeNoise(lines: RecognizedLine[]): RecognizedLine[] {
         .sort((first, second) => scoreReading(second) - scoreReading(first));
     const keptLines: RecognizedLine[] = [];
     for (const line of candidates) {
-        if (
-            keptLines.every(other => getOverlapArea(line, other) < MAX_OVERLAP_FRACTION * Math.min(getLineArea(line), getLineArea(other)))
-        ) {
+        if (!keptLines.some(other => coverSameText(line, other))) {
             keptLines.push(line);
         }
     }

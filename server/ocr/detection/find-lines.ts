@@ -1,5 +1,5 @@
 import { median, sum } from 'simple-statistics';
-import { getHeight, getHorizontalOverlap, getWidth, TextFrame } from '../geometry';
+import { getHeight, getHorizontalOverlap, TextFrame } from '../geometry';
 import type { ImagePyramid } from '../gray-image';
 import { chainGlyphs, type GlyphChain } from './chain-glyphs';
 import { haveSameColors, haveSimilarStrokes } from './compare-glyphs';
@@ -74,6 +74,6 @@ export function findLines(layers: GlyphLayer[], frame: TextFrame, maxCount: numb
 /** Returns the angle of the text that runs within about 30 degrees of `approximateAngle`. */
 export function measureTextAngle(layers: GlyphLayer[], approximateAngle: number): number {
     const lines = findLines(layers, new TextFrame(approximateAngle), SKEW_SAMPLE_COUNT);
-    const slopes = lines.filter(line => getWidth(line) >= getWidth(lines[0]) / 2).map(line => getBaselineSlope(line.baseline));
+    const slopes = lines.filter(line => line.score >= lines[0].score / 2).map(line => getBaselineSlope(line.baseline));
     return approximateAngle + (slopes.length > 0 ? Math.atan(median(slopes)) : 0);
 }

@@ -14,7 +14,16 @@ const ALIGNMENT_TOLERANCE = 0.8;
 
 const MAX_ASCENT_RATIO = 1.7;
 const MIN_COLUMN_LINE_COUNT = 3;
+const MIN_WORD_SCORE = 1.2;
 const MIN_LETTER_SCORE = 0.25;
+/** A gap is a space when a row of at least this score runs across it, above or below. */
+const MIN_SPANNING_SCORE = 4;
+
+function isSameType(first: TextLine, second: TextLine): boolean {
+    return (
+        first.isDark === second.isDark && Math.max(first.ascent, second.ascent) <= MAX_ASCENT_RATIO * Math.min(first.ascent, second.ascent)
+    );
+}
 
 function isContinuation(line: TextLine, next: TextLine): boolean {
     const ascent = Math.max(line.ascent, next.ascent);
@@ -22,15 +31,17 @@ function isContinuation(line: TextLine, next: TextLine): boolean {
     return (
         next.left > line.left &&
         next.right > line.right &&
-        line.isDark === next.isDark &&
-        ascent <= MAX_ASCENT_RATIO * Math.min(line.ascent, next.ascent) &&
+        isSameType(line, next) &&
         Math.abs(getBaselineY(line.baseline, junctionX) - getBaselineY(next.baseline, junctionX)) <= MAX_BASELINE_STEP * ascent
     );
 }
 
 /** Parts in different colors are text on both sides of a shadow's edge, or else text and the leaves beside its sign. */
 function isSameSurface(line: TextLine, next: TextLine): boolean {
-    return haveSameColors(line.lastGlyph, next.firstGlyph) || Math.min(line.letterScore, next.letterScore) >= MIN_LETTER_SCORE;
+    return (
+        haveSameColors(line.lastGlyph, next.firstGlyph) ||
+        [line, next].every(part => part.score >= MIN_WORD_SCORE && part.letterScore >= MIN_LETTER_SCORE)
+    );
 }
 
 /** Returns whether the gap between two parts of a row is a space, which justified text stretches, and not the gutter of two columns. */
@@ -42,7 +53,12 @@ function isSpace(line: TextLine, next: TextLine, lines: TextLine[]): boolean {
     }
     const getRowDistance = (other: TextLine): number => Math.abs(getBaselineY(other.baseline, next.left) - next.baseline[0].y) / ascent;
     const isSpanned = lines.some(
-        other => other.left < line.right && other.right > next.left && getRowDistance(other) < ADJACENT_ROW_DISTANCE,
+        other =>
+            other.left < line.right &&
+            other.right > next.left &&
+            other.score >= MIN_SPANNING_SCORE &&
+            isSameType(line, other) &&
+            getRowDistance(other) < ADJACENT_ROW_DISTANCE,
     );
     const alignedLines = lines.filter(
         other => Math.abs(other.left - next.left) < ALIGNMENT_TOLERANCE * ascent && getRowDistance(other) < NEARBY_ROW_DISTANCE,
@@ -61,6 +77,7 @@ function joinLines(line: TextLine, next: TextLine): TextLine {
         baseline: [...longer.baseline, ...extension].sort((first, second) => first.x - second.x),
         ascent: shorter.letterScore >= MIN_LETTER_SCORE ? Math.max(line.ascent, next.ascent) : longer.ascent,
         lastGlyph: next.lastGlyph,
+        score: line.score + next.score,
         letterScore: longer.letterScore,
     };
 }

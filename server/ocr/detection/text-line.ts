@@ -23,6 +23,8 @@ export interface TextLine extends Bounds {
     isDark: boolean;
     firstGlyph: Glyph;
     lastGlyph: Glyph;
+    /** The result of `scoreChain`. */
+    score: number;
     /** The mean score of its glyphs as letters, from 0 to 1. */
     letterScore: number;
     hasBullet?: boolean;
@@ -54,6 +56,7 @@ export function createTextLine(chain: GlyphChain, frame: TextFrame): TextLine {
     const samples = slices.map(slice => ({ x: (slice.left + slice.right) / 2, y: slice.bottom }));
     const baseline = fitBaseline(samples, BASELINE_TOLERANCE * letterHeight);
     const sliceAscents = slices.map((slice, index) => getBaselineY(baseline, samples[index].x) - slice.top);
+    const score = scoreChain(chain);
     return {
         ...mergeBounds(chain.letters),
         right: chain.right,
@@ -61,7 +64,8 @@ export function createTextLine(chain: GlyphChain, frame: TextFrame): TextLine {
         baseline,
         ascent: Math.max(quantile(sliceAscents, ASCENT_QUANTILE), MIN_ASCENT * letterHeight),
         isDark: chain.letters[0].glyph.isDark,
-        letterScore: scoreChain(chain) / chain.letters.length,
+        score,
+        letterScore: score / chain.letters.length,
         firstGlyph: chain.letters[0].glyph,
         lastGlyph: chain.letters[chain.letters.length - 1].glyph,
     };

@@ -24,7 +24,7 @@ test.each([
     ['columns', 'en'],
     ['menu', 'nl'],
     ['screenshot', 'nl'],
-] as const)('reads a %s in %s, paragraph by paragraph, with under 1 percent errors', async (kind, language) => {
+] as const)('reads the kind %s in %s, paragraph by paragraph, with under 1 percent errors', async (kind, language) => {
     const { blocks, expectedText, errorRate } = await recognizePhoto(kind, language);
     expect(errorRate).toBeLessThan(0.01);
     expect(blocks).toHaveLength(splitParagraphs(expectedText).length);
@@ -33,6 +33,13 @@ test.each([
 test.each([90, 180, 270] as const)('reads a sign that is turned by %i degrees, and reports the turn that undoes it', async rotation => {
     const result = await recognizePhoto('sign', 'nl', { rotation, hasExifRotation: false }, `test/${rotation}`);
     expect(result).toMatchObject({ errorRate: 0, rotation: 360 - rotation });
+});
+
+test.each([
+    ['wood grain', 'nl', 'benchmark/19'],
+    ['leaves', 'en', 'benchmark/20'],
+] as const)('does not extend the line of a sign into the %s beside it', async (_name, language, seed) => {
+    expect(await recognizePhoto('sign', language, UPRIGHT, seed)).toMatchObject({ errorRate: 0 });
 });
 
 test('applies the EXIF orientation first', async () => {
