@@ -7,9 +7,9 @@ const GRAMS_PER_POUND = 500;
 const MAX_SHOP_QUANTITY = 12;
 
 const CARDINAL = `(?:${NUMBER_VOCABULARY.nl.smallNumbers.slice(1, MAX_SHOP_QUANTITY + 1).join('|')}|één)`;
-const QUANTITY = `(?:een )?half|anderhalf|per|${CARDINAL}(?: ?[eë]n ?(?:een ?)?half)?|\\d+(?:,\\d+)?`;
-const UNIT_HINT = /ons|pond|kwartier/i;
-const MEASURE = new RegExp(`(?<![a-zà-ÿ\\d£]|\\d[.,/])(${QUANTITY}) ?(ons|pond|kwartier)(jes?)?\\b`, 'gi');
+const QUANTITY = `(?:een )?hal(?:f|ve)|anderhal(?:f|ve)|per|${CARDINAL}(?: ?[eë]n ?(?:een ?)?hal(?:f|ve))?|\\d+(?:,\\d+)?`;
+const UNIT_HINT = /ons|pond|kwartier|ton\b/i;
+const MEASURE = new RegExp(`(?<![a-zà-ÿ\\d£]|\\d[.,/])(${QUANTITY}) ?(ons|pond|kwartier|ton)(jes?)?\\b`, 'gi');
 /** Written like a clock time: "duurt 1u45". */
 const DURATION = /\b((?:duurt|duurde|duren|reistijd:?) (?:\w+ )?)(\d\d?)(?:u| uur )([0-5]\d)\b(?! min)/gi;
 const PLURAL_TIME_UNITS: Record<string, string> = { minuut: 'minuten', dag: 'dagen', week: 'weken', maand: 'maanden', jaar: 'jaar' };
@@ -20,6 +20,7 @@ const ESTIMATE = new RegExp(
     'g',
 );
 
+const MONEY_CONTEXT = /\b(?:(?:ge)?kost|verdien|betaal|hypotheek|schuld|salaris|vraagprijs|waard\b)/i;
 const STERLING_CONTEXT = /£|sterling|\b(?:Brits|Engels|Egyptisch)e? pond|Londen|Engeland|wissel|koers|biljet|briefje|\bcontant|\bboete/i;
 const FOLLOWS_WEIGHT_CUE = /\b(?:weeg|weegt|wegen|woog|gewicht|doe \w*\s?maar|graag|mag ik)\b/i;
 /** A weight is followed by its product, and a price by anything else. */
@@ -44,7 +45,12 @@ function parseQuantity(quantity: string): number {
 
 function convertMeasure({ groups, before, after }: MatchInContext, sentence: string): string | undefined {
     const [quantityText = '', unit, diminutive] = groups.map(group => group?.toLowerCase());
-    const quantity = parseQuantity(quantityText);
+    const quantity = parseQuantity(quantityText.replace(/halve$/, 'half'));
+    if (unit === 'ton') {
+        const isMoney =
+            MONEY_CONTEXT.test(sentence) && quantityText !== 'per' && !FOLLOWS_WEIGHT_CUE.test(before) && !PRECEDES_PRODUCT.test(after);
+        return isMoney && quantity < 10 ? `${Math.round(quantity * 100)}.000 euro` : undefined;
+    }
     if (unit === 'kwartier') {
         return Number.isInteger(quantity) && quantity > 1 ? `${quantity * 15} minuten` : undefined;
     }
@@ -60,7 +66,7 @@ function convertMeasure({ groups, before, after }: MatchInContext, sentence: str
     return quantityText === 'per' ? `per ${weight}` : weight;
 }
 
-/** Rewrites Dutch units that have no English equivalent: an "ons" is 100 grams, a "pond" 500, and "drie kwartier" 45 minutes. */
+/** Rewrites units that English lacks: an "ons" is 100 grams, a "pond" 500, a "ton" 100,000 euros, and "drie kwartier" 45 minutes. */
 export function rewriteDutchUnits(sentence: string): string {
     const text = sentence
         .replace(DURATION, '$1$2 uur en $3 minuten')

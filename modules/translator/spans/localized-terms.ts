@@ -77,8 +77,21 @@ const LOCALIZED_TERMS: Record<Language, LocalizedTerm[]> = {
     ],
 };
 
+function combineSubstitutePatterns(terms: LocalizedTerm[]): RegExp {
+    return new RegExp([...new Set(terms.map(term => term.substitutePattern.source))].join('|'), 'i');
+}
+
+/** One test that spares most sentences the patterns of each term. */
+const SUBSTITUTE_HINTS: Record<Language, RegExp> = {
+    en: combineSubstitutePatterns(LOCALIZED_TERMS.en),
+    nl: combineSubstitutePatterns(LOCALIZED_TERMS.nl),
+};
+
 /** Returns the terms of `sourceText` that `translation` has replaced with another unit, currency or language. */
 export function findSubstitutedTerms(sourceText: string, translation: string, source: Language): LocalizedTerm[] {
+    if (!SUBSTITUTE_HINTS[source].test(translation)) {
+        return [];
+    }
     return LOCALIZED_TERMS[source].filter(
         ({ sourcePattern, expectedPattern, substitutePattern }) =>
             substitutePattern.test(translation) && !expectedPattern.test(translation) && sourceText.search(sourcePattern) !== -1,

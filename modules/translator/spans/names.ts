@@ -41,6 +41,13 @@ const ADDRESSEE_NOUN = joinAlternatives(`
 const DUTCH_GREETING_RULE: NameRule = { pattern: new RegExp(`^((?:Beste|Lieve|Hoi) )(?!${ADDRESSEE_NOUN})(${NAME_WORD})(?=[,!]$)`, 'g') };
 
 const DUTCH_FIELD_RULE: NameRule = { pattern: new RegExp(`^(${DUTCH_NAME_LABEL}: )(${SURNAME}(?: ${SURNAME})?)$`, 'g') };
+const DUTCH_BUSINESS = joinAlternatives('Bakkerij Slagerij Café Eetcafé Restaurant Brasserie Hotel Camping Apotheek Basisschool');
+const DUTCH_BUSINESS_RULE: NameRule = {
+    pattern: new RegExp(`\\b(${DUTCH_BUSINESS} )((?:De|Het|'t)(?: ${NAME_WORD}){1,2})`, 'g'),
+};
+const DUTCH_TWO_WORD_STREET_RULE: NameRule = {
+    pattern: /\b()((?:Lange|Korte|Nieuwe|Oude|Grote|Kleine) (?:Gracht|Markt|Haven|Kade|Singel))\b/g,
+};
 /** A capital shows a surname after a particle ("De Vries") or inside a sentence ("Met Bakker"). "Bakker" alone may be the noun. */
 const DUTCH_SURNAME_RULE: NameRule = {
     pattern: new RegExp(`\\b()(${SURNAME_WITH_PARTICLE}|${SURNAME_WITHOUT_PARTICLE})(?!${LETTER}|[ -][A-Z])`, 'g'),
@@ -79,7 +86,9 @@ const NAME_RULES: Record<Language, NameRule[]> = {
         DUTCH_GREETING_RULE,
         DUTCH_FIELD_RULE,
         LOWER_CASE_TITLE_RULE,
+        DUTCH_BUSINESS_RULE,
         DUTCH_STREET_RULE,
+        DUTCH_TWO_WORD_STREET_RULE,
         GIVEN_NAME_RULE,
         INITIALS_RULE,
         DUTCH_SURNAME_RULE,
