@@ -7,6 +7,8 @@ import type { CollectionView } from '~/hooks/use-collection';
 import { CollectionPlaceholder } from './collection-placeholder';
 import type { RecordSearch } from './hooks/use-record-search';
 
+/** The pixels rendered beyond each edge of the viewport. A search renders all of those rows again before its first frame. */
+const DRAW_DISTANCE = 200;
 const CONTENT_STYLE = { paddingBottom: 18 };
 /** Anchoring to the first visible row would leave a restored first row, or new search results, above the viewport. */
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -61,6 +63,7 @@ export function SearchableList<T extends { id: string }>({
                     data={search.matches}
                     keyExtractor={getRecordId}
                     renderItem={renderItem}
+                    drawDistance={DRAW_DISTANCE}
                     maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
                     keyboardDismissMode="on-drag"
                     keyboardShouldPersistTaps="handled"
