@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { deleteTranslationWithUndo, reopenTranslation } from '~/components/history/history-actions';
-import { addTranslation, clearHistory, historyCollection, MAX_HISTORY_SIZE } from '~/db/repositories/history.repository';
+import { addTranslation, clearHistory, historyCollection } from '~/db/repositories/history.repository';
+import { MAX_HISTORY_SIZE } from '~/db/schemas/translation';
 import { ACTION_DURATION_MS } from '~/modules/toast';
 import { createMemoryFileStore } from '~/test/fakes/memory-file-store';
 import { getJobs, openCamera } from '~/test/support/capture-photo';
