@@ -16,9 +16,9 @@ import { createServerContext } from './server-context';
 import type { SpeechResources } from './speech/models/speech-resources';
 import { registerSpeechRoutes } from './speech/speech-routes';
 import { prepareSynthesis, prepareTranscription } from './speech/speech-services';
+import { prepareTranslation } from './translation/prepare-translation';
 import { registerTranslateRoutes } from './translation/translate-routes';
 import { collectLines, createMachineEngine, joinResults } from './translation/translation-engine';
-import { startTranslationPool } from './translation/translation-pool';
 
 /** Composes the backend. It can listen at once: its capabilities are prepared in the background. */
 export async function createApp(config: Config, speechResources?: SpeechResources): Promise<HttpApp> {
@@ -27,7 +27,7 @@ export async function createApp(config: Config, speechResources?: SpeechResource
 
     const models = prepareModels(context);
     const lexicon = prepareLexicon(context);
-    const pool = models.then(modelDirectory => startTranslationPool(modelDirectory, context));
+    const pool = models.then(modelDirectory => prepareTranslation(context, modelDirectory));
     const pack = Promise.all([lexicon, models.catch(() => undefined)]).then(inputs => preparePack(context, ...inputs));
 
     const translation = new Capability('translation', pool, app.log);

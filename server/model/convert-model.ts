@@ -5,12 +5,11 @@ import { gunzipSync } from 'node:zlib';
 import { directionSchema, type Direction } from '~/modules/language';
 import { getModelFiles, VOCABULARY_FILE } from '~/modules/translator/neural/model-files';
 import { createTokenizer } from '~/modules/translator/neural/tokenizer';
-import { addDecoderLayers } from './decoder-graph';
+import { addDecoderGraph } from './decoder-graph';
 import { addEncoderGraph } from './encoder-graph';
 import { GraphBuilder } from './graph-builder';
 import { LayerBuilder } from './layer-builder';
 import { parseMarianWeights } from './marian-weights';
-import { addScreenedOutputLayer } from './output-layer';
 import { computeOutputScreen } from './output-screen';
 import { sampleHiddenVectors } from './sample-hidden-vectors';
 import { WeightsFile } from './weights-file';
@@ -25,7 +24,7 @@ async function convertModel(direction: Direction, marianPath: string, outputDire
     const encoder = new LayerBuilder(new GraphBuilder('encoder', weightsFile), weights);
     const decoder = new LayerBuilder(new GraphBuilder('decoder', weightsFile), weights);
     addEncoderGraph(encoder);
-    addScreenedOutputLayer(decoder, addDecoderLayers(decoder), screen);
+    addDecoderGraph(decoder, screen);
 
     writeFileSync(path.join(outputDirectory, files.encoder), encoder.graph.encodeModel());
     writeFileSync(path.join(outputDirectory, files.decoder), decoder.graph.encodeModel());

@@ -1,50 +1,60 @@
 import { DECODER_LAYER_COUNT, STATE_SIZE } from '~/modules/translator/neural/neural-model';
-import { DataType, type Value } from './graph-builder';
+import { addDecoderLayers, type SourceContext } from './decoder-layers';
+import { DataType, type GraphBuilder, type Value } from './graph-builder';
 import { HEAD_COUNT, HEAD_WIDTH, type LayerBuilder } from './layer-builder';
+import { addCandidateIds, addExactLogits } from './output-layer';
+import type { OutputScreen } from './output-screen';
 
-function addDecoderInput(layers: LayerBuilder): Value {
+function addContextInputs(graph: GraphBuilder): SourceContext {
+    const layerNumbers = Array.from({ length: DECODER_LAYER_COUNT }, (_, index) => index + 1);
+    return {
+        keys: layerNumbers.map(layer => graph.addInput(`keys_${layer}`, DataType.FLOAT, ['rows', HEAD_COUNT, HEAD_WIDTH, 'length'])),
+        values: layerNumbers.map(layer => graph.addInput(`values_${layer}`, DataType.FLOAT, ['rows', HEAD_COUNT, 'length', HEAD_WIDTH])),
+        mask: graph.addInput('mask', DataType.FLOAT, ['rows', 1, 1, 'length']),
+    };
+}
+
+/** Adds the body of an ONNX Loop, whose inputs and outputs are matched by position. */
+function addStep(layers: LayerBuilder, context: SourceContext, positions: Value, watchedIds: Value, screen?: OutputScreen): void {
     const { graph } = layers;
+    const stepIndex = graph.addInput('step_index', DataType.INT64, []);
+    graph.addInput('step_condition', DataType.BOOL, []);
+    const tokenIds = graph.addInput('step_token_ids', DataType.INT32, ['rows']);
+    const state = graph.addInput('step_state', DataType.FLOAT, ['rows', STATE_SIZE]);
+
+    const stepPositions = graph.addNode('Add', [positions, graph.addCast(stepIndex, DataType.FLOAT)]);
+    const { hidden, nextState } = addDecoderLayers(layers, { tokenIds, positions: stepPositions, state }, context);
+    const quantized = layers.addInputQuantization(hidden, 'none');
+    const candidateIds = graph.addNode('Concat', [watchedIds, addCandidateIds(layers, quantized, screen)], { axis: 1 });
+    const logits = addExactLogits(layers, quantized, candidateIds);
+    const bestIds = graph.addNode('GatherElements', [candidateIds, graph.addNode('ArgMax', [logits], { axis: 1 })], { axis: 1 });
+    // The distance is 0, which casts to false, once any row emits a watched token.
+    const distance = graph.addNode('ReduceMin', [graph.addNode('Abs', [graph.addNode('Sub', [bestIds, watchedIds])])], { keepdims: 0 });
+
+    graph.addOutput('step_continues', DataType.BOOL, graph.addCast(distance, DataType.BOOL));
+    graph.addOutput('step_next_token_ids', DataType.INT32, graph.addReshape(bestIds, [-1]));
+    graph.addOutput('step_next_state', DataType.FLOAT, nextState);
+    graph.addOutput('step_best_ids', DataType.INT32, bestIds);
+    graph.addOutput('step_scores', DataType.FLOAT, screen ? logits : hidden);
+}
+
+/**
+ * Adds the decoder that `NeuralModel` describes. Without `screen` it is the graph for calibration: it computes every logit, and `scores`
+ * holds the hidden vectors.
+ */
+export function addDecoderGraph(layers: LayerBuilder, screen?: OutputScreen): void {
+    const { graph } = layers;
+    const context = addContextInputs(graph);
     const tokenIds = graph.addInput('token_ids', DataType.INT32, ['rows']);
-    const positions = graph.addReshape(graph.addCast(graph.addInput('positions', DataType.INT32, ['rows']), DataType.FLOAT), [-1, 1]);
-    // Position 0 has no previous token: its embedding is multiplied by Sign(0) = 0.
-    const embedding = graph.addNode('Mul', [layers.addEmbedding(tokenIds), graph.addNode('Sign', [positions])]);
-    return layers.addPositionEncoding(embedding, positions);
-}
-
-/** Returns the next state of the recurrent cell: `gate * state + (1 - gate) * candidate`. */
-function addRecurrentCell(layers: LayerBuilder, input: Value, state: Value, prefix: string): Value {
-    const { graph } = layers;
-    const gate = graph.addNode('Sigmoid', [layers.addLinear(input, { matrix: `${prefix}_Wf`, bias: `${prefix}_bf` })]);
-    const candidate = layers.addLinear(input, { matrix: `${prefix}_W` });
-    return graph.addNode('Add', [candidate, graph.addNode('Mul', [gate, graph.addNode('Sub', [state, candidate])])]);
-}
-
-function addSourceAttention(layers: LayerBuilder, input: Value, mask: Value, layer: number): Value {
-    const { graph } = layers;
-    const keys = graph.addInput(`keys_${layer}`, DataType.FLOAT, ['rows', HEAD_COUNT, HEAD_WIDTH, 'length']);
-    const values = graph.addInput(`values_${layer}`, DataType.FLOAT, ['rows', HEAD_COUNT, 'length', HEAD_WIDTH]);
-    return layers.addAttention(input, `decoder_l${layer}_context`, queries => {
-        const scores = graph.addNode('MatMul', [graph.addReshape(queries, [-1, HEAD_COUNT, 1, HEAD_WIDTH]), keys]);
-        return graph.addNode('MatMul', [graph.addNode('Softmax', [graph.addNode('Add', [scores, mask])]), values]);
-    });
-}
-
-/** Adds one decoder step for a batch, and returns the hidden vectors that an output layer maps to tokens. */
-export function addDecoderLayers(layers: LayerBuilder): Value {
-    const { graph } = layers;
-    const mask = graph.addInput('mask', DataType.FLOAT, ['rows', 1, 1, 'length']);
     const state = graph.addInput('state', DataType.FLOAT, ['rows', STATE_SIZE]);
-    const layerStates = graph.addMultiOutputNode('Split', [state], { axis: 1, num_outputs: DECODER_LAYER_COUNT }, DECODER_LAYER_COUNT);
+    const watchedIds = graph.addInput('watched_ids', DataType.INT32, ['rows', 'watched']);
+    const positions = graph.addReshape(graph.addCast(graph.addInput('positions', DataType.INT32, ['rows']), DataType.FLOAT), [-1, 1]);
+    const maxSteps = graph.addCast(graph.addInput('max_steps', DataType.INT32, [1]), DataType.INT64);
 
-    let hidden = addDecoderInput(layers);
-    const nextStates: Value[] = [];
-    for (let layer = 1; layer <= DECODER_LAYER_COUNT; layer++) {
-        const nextState = addRecurrentCell(layers, hidden, layerStates[layer - 1], `decoder_l${layer}_rnn`);
-        nextStates.push(nextState);
-        hidden = layers.addResidualNorm(graph.addNode('Relu', [nextState]), hidden, `decoder_l${layer}_rnn_ffn`);
-        hidden = addSourceAttention(layers, hidden, mask, layer);
-        hidden = layers.addFeedForward(hidden, `decoder_l${layer}_ffn`);
-    }
-    graph.addOutput('next_state', DataType.FLOAT, graph.addNode('Concat', nextStates, { axis: 1 }));
-    return hidden;
+    const body = graph.buildSubgraph(() => addStep(layers, context, positions, watchedIds, screen));
+    const loopInputs = [maxSteps, graph.addCast(graph.addScalar(1), DataType.BOOL), tokenIds, state];
+    const [, nextState, bestIds, scores] = graph.addMultiOutputNode('Loop', loopInputs, { body }, 4);
+    graph.addOutput('next_state', DataType.FLOAT, nextState);
+    graph.addOutput('best_ids', DataType.INT32, bestIds);
+    graph.addOutput('scores', DataType.FLOAT, scores);
 }

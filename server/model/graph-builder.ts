@@ -8,16 +8,25 @@ const { AttributeType } = onnx.AttributeProto;
 export type Value = string;
 /** A dimension's size, or its name when the size varies. */
 type Dimension = number | string;
-type Attributes = Record<string, number | number[]>;
-type TensorData = Float32Array | Int8Array | Uint8Array | BigInt64Array;
+type Attributes = Record<string, number | number[] | onnx.GraphProto>;
+type TensorData = Float32Array | Int8Array | Uint8Array | Int32Array | BigInt64Array;
 
-const DATA_TYPES = { Float32Array: DataType.FLOAT, Int8Array: DataType.INT8, Uint8Array: DataType.UINT8, BigInt64Array: DataType.INT64 };
+const DATA_TYPES = {
+    Float32Array: DataType.FLOAT,
+    Int8Array: DataType.INT8,
+    Uint8Array: DataType.UINT8,
+    Int32Array: DataType.INT32,
+    BigInt64Array: DataType.INT64,
+};
 const IR_VERSION = 8;
 const OPSET_VERSION = 18;
 const CONTRIB_DOMAIN = 'com.microsoft';
-const CONTRIB_OPERATORS = ['MatMulIntegerToFloat', 'SkipLayerNormalization'];
+const CONTRIB_OPERATORS = ['MatMulIntegerToFloat', 'QGemm', 'SkipLayerNormalization'];
 
-function createAttribute([name, value]: [string, number | number[]]): onnx.IAttributeProto {
+function createAttribute([name, value]: [string, Attributes[string]]): onnx.IAttributeProto {
+    if (value instanceof onnx.GraphProto) {
+        return { name, type: AttributeType.GRAPH, g: value };
+    }
     if (Array.isArray(value)) {
         return { name, type: AttributeType.INTS, ints: value };
     }
@@ -30,14 +39,17 @@ function getBytes(data: TensorData): Uint8Array {
 
 /** Assembles an ONNX graph node by node. */
 export class GraphBuilder {
-    private readonly graph: onnx.GraphProto;
+    private readonly rootGraph: onnx.GraphProto;
+    /** The graph that receives inputs, nodes and outputs. Initializers always go to `rootGraph`. */
+    private graph: onnx.GraphProto;
     private valueCount = 0;
 
     constructor(
         name: string,
         readonly weightsFile: WeightsFile,
     ) {
-        this.graph = new onnx.GraphProto({ name });
+        this.rootGraph = new onnx.GraphProto({ name });
+        this.graph = this.rootGraph;
     }
 
     addInput(name: string, elemType: onnx.TensorProto.DataType, dims: Dimension[]): Value {
@@ -68,12 +80,21 @@ export class GraphBuilder {
         return outputs;
     }
 
+    /** Returns the graph of everything that `addContent` adds. It may read the values of the enclosing graph. */
+    buildSubgraph(addContent: () => void): onnx.GraphProto {
+        const subgraph = new onnx.GraphProto({ name: this.createName('subgraph') });
+        this.graph = subgraph;
+        addContent();
+        this.graph = this.rootGraph;
+        return subgraph;
+    }
+
     /** Adds an initializer that is stored in the weights file. */
     addWeight(name: string, data: TensorData, dims: number[] = [data.length]): Value {
         const offset = this.weightsFile.addTensor(name, getBytes(data));
         const fields = { location: this.weightsFile.fileName, offset, length: data.byteLength };
-        if (!this.graph.initializer.some(initializer => initializer.name === name)) {
-            this.graph.initializer.push({
+        if (!this.rootGraph.initializer.some(initializer => initializer.name === name)) {
+            this.rootGraph.initializer.push({
                 name,
                 dims,
                 dataType: DATA_TYPES[data[Symbol.toStringTag]],
@@ -87,7 +108,7 @@ export class GraphBuilder {
     /** Adds an initializer that is stored in the graph. */
     addConstant(data: TensorData, dims: number[] = [data.length]): Value {
         const name = this.createName('constant');
-        this.graph.initializer.push({ name, dims, dataType: DATA_TYPES[data[Symbol.toStringTag]], rawData: getBytes(data) });
+        this.rootGraph.initializer.push({ name, dims, dataType: DATA_TYPES[data[Symbol.toStringTag]], rawData: getBytes(data) });
         return name;
     }
 
@@ -112,7 +133,7 @@ export class GraphBuilder {
             { domain: '', version: OPSET_VERSION },
             { domain: CONTRIB_DOMAIN, version: 1 },
         ];
-        return onnx.ModelProto.encode({ irVersion: IR_VERSION, opsetImport, graph: this.graph }).finish();
+        return onnx.ModelProto.encode({ irVersion: IR_VERSION, opsetImport, graph: this.rootGraph }).finish();
     }
 
     private createName(prefix: string): Value {

@@ -6,13 +6,21 @@ export const HEAD_COUNT = 8;
 export const HEAD_WIDTH = MODEL_WIDTH / HEAD_COUNT;
 
 const NORM_EPSILON = 1e-6;
-export const INPUT_ZERO_POINT = 128;
+const INPUT_ZERO_POINT = 128;
 
-/** An int8 matrix stored as [outputSize, inputSize], with a bias for each output, and one scale for each or for all. */
+/** An int8 matrix stored as [outputSize, inputSize], and a bias for each output. A weight is its value times `scale`. */
 export interface QuantizedLayer {
+    name: string;
     values: Int8Array;
-    scales: Float32Array;
+    scale: number;
     biases: Float32Array;
+}
+
+/** A uint8 tensor that stands for `(value - zeroPoint) * scale`. */
+export interface QuantizedValue {
+    value: Value;
+    scale: number;
+    zeroPoint: number;
 }
 
 interface LinearLayer {
@@ -43,7 +51,7 @@ export class LayerBuilder {
     /** Returns the int8 values of the tokens' embeddings, as floats. */
     addEmbeddingRows(tokenIds: Value): Value {
         const { values } = this.weights.getMatrix('Wemb');
-        const table = this.graph.addWeight('Wemb', values, [values.length / MODEL_WIDTH, MODEL_WIDTH]);
+        const table = this.graph.addWeight('embeddings', values, [values.length / MODEL_WIDTH, MODEL_WIDTH]);
         return this.graph.addCast(this.graph.addNode('Gather', [table, tokenIds]), DataType.FLOAT);
     }
 
@@ -62,29 +70,37 @@ export class LayerBuilder {
         return graph.addNode('Add', [embedding, graph.addNode('Sin', [angles])]);
     }
 
-    addQuantization(input: Value, inputScale: number): Value {
-        return this.graph.addNode('QuantizeLinear', [input, this.graph.addScalar(inputScale), this.addZeroPoint()]);
+    /** `scale` is a constant, so a row's result does not depend on the other rows. */
+    addQuantization(input: Value, scale: number): QuantizedValue {
+        const value = this.graph.addNode('QuantizeLinear', [input, this.graph.addScalar(scale), this.addZeroPoint(INPUT_ZERO_POINT)]);
+        return { value, scale, zeroPoint: INPUT_ZERO_POINT };
     }
 
-    /** Adds an int8 product. `inputScale` is a constant, so a row's result does not depend on the other rows. */
-    addQuantizedProduct(input: Value, inputScale: number, name: string, { values, scales, biases }: QuantizedLayer): Value {
+    addInputQuantization(input: Value, matrix: string): QuantizedValue {
+        return this.addQuantization(input, 1 / this.weights.getInputMultiplier(matrix));
+    }
+
+    addQuantizedProduct(input: QuantizedValue, layer: QuantizedLayer): Value {
         const { graph } = this;
         return graph.addNode('MatMulIntegerToFloat', [
-            this.addQuantization(input, inputScale),
-            graph.addWeight(name, transposeMatrix(values, biases.length), [values.length / biases.length, biases.length]),
-            graph.addScalar(inputScale),
-            graph.addWeight(`${name}_scale`, scales),
-            this.addZeroPoint(),
+            input.value,
+            this.addMatrix(layer),
+            graph.addScalar(input.scale),
+            graph.addScalar(layer.scale),
+            this.addZeroPoint(input.zeroPoint),
             '',
-            graph.addWeight(`${name}_bias`, biases),
+            graph.addWeight(`${layer.name}_bias`, layer.biases),
         ]);
     }
 
-    addLinear(input: Value, { matrix, bias, scale = 1 }: LinearLayer): Value {
+    readLayer({ matrix, bias, scale = 1 }: LinearLayer): QuantizedLayer {
         const { values, multiplier } = this.weights.getMatrix(matrix);
         const biases = bias ? this.weights.getFloats(bias).map(value => value * scale) : new Float32Array(MODEL_WIDTH);
-        const scales = Float32Array.of(scale / multiplier);
-        return this.addQuantizedProduct(input, 1 / this.weights.getInputMultiplier(matrix), matrix, { values, scales, biases });
+        return { name: matrix, values, scale: scale / multiplier, biases };
+    }
+
+    addLinear(input: Value, layer: LinearLayer): Value {
+        return this.addQuantizedProduct(this.addInputQuantization(input, layer.matrix), this.readLayer(layer));
     }
 
     addResidualNorm(output: Value, residual: Value, prefix: string): Value {
@@ -95,8 +111,10 @@ export class LayerBuilder {
     }
 
     addFeedForward(input: Value, prefix: string): Value {
-        const hidden = this.graph.addNode('Relu', [this.addLinear(input, { matrix: `${prefix}_W1`, bias: `${prefix}_b1` })]);
-        return this.addResidualNorm(this.addLinear(hidden, { matrix: `${prefix}_W2`, bias: `${prefix}_b2` }), input, `${prefix}_ffn`);
+        const [first, second] = [1, 2].map(index => this.readLayer({ matrix: `${prefix}_W${index}`, bias: `${prefix}_b${index}` }));
+        const hiddenScale = 1 / this.weights.getInputMultiplier(second.name);
+        const hidden = this.addRectifiedProduct(this.addInputQuantization(input, first.name), first, hiddenScale);
+        return this.addResidualNorm(this.addQuantizedProduct(hidden, second), input, `${prefix}_ffn`);
     }
 
     /** Adds an attention block. `attend` maps the scaled queries to the concatenated heads. */
@@ -106,7 +124,23 @@ export class LayerBuilder {
         return this.addResidualNorm(this.addLinear(heads, { matrix: `${prefix}_Wo`, bias: `${prefix}_bo` }), input, `${prefix}_Wo`);
     }
 
-    private addZeroPoint(): Value {
-        return this.graph.addConstant(Uint8Array.of(INPUT_ZERO_POINT), []);
+    /** Adds a product, ReLU and quantization as one node: with zero point 0, negative results saturate to 0. */
+    private addRectifiedProduct(input: QuantizedValue, layer: QuantizedLayer, scale: number): QuantizedValue {
+        const { graph } = this;
+        const biases = Int32Array.from(layer.biases, bias => Math.round(bias / (input.scale * layer.scale)));
+        const value = graph.addNode('QGemm', [
+            ...[input.value, graph.addScalar(input.scale), this.addZeroPoint(input.zeroPoint)],
+            ...[this.addMatrix(layer), graph.addScalar(layer.scale), graph.addConstant(Int8Array.of(0), [])],
+            ...[graph.addWeight(`${layer.name}_bias`, biases), graph.addScalar(scale), this.addZeroPoint(0)],
+        ]);
+        return { value, scale, zeroPoint: 0 };
+    }
+
+    private addMatrix({ name, values, biases }: QuantizedLayer): Value {
+        return this.graph.addWeight(name, transposeMatrix(values, biases.length), [values.length / biases.length, biases.length]);
+    }
+
+    private addZeroPoint(zeroPoint: number): Value {
+        return this.graph.addConstant(Uint8Array.of(zeroPoint), []);
     }
 }

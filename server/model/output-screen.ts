@@ -10,6 +10,8 @@ import { multiplyTensors, type FloatTensor } from './wasm-runtime';
 export interface OutputScreen {
     reduction: QuantizedLayer;
     expansion: QuantizedLayer;
+    /** The token of each output of `expansion`. */
+    tokenIds: Int32Array;
 }
 
 /** No output of `reduction` is much larger: each is the layer-normalized hidden vector, projected on a unit vector. */
@@ -20,15 +22,19 @@ const RANK = 128;
 const ERROR_MARGIN = 5;
 /** The share of the mean variance that is added in every direction, for those that the calibration sample underestimates. */
 const SHRINKAGE = 0.05;
+/** Training pushed the bias of a piece that the target language never uses below this. Such pieces are left out. */
+const MIN_OUTPUT_BIAS = -3;
+/** The ids below this are control symbols and bytes, which spell every character that has no piece. */
+const FIRST_PIECE_ID = 263;
 
-function quantizeRows(rows: Float32Array[], biases: Float32Array): QuantizedLayer {
-    const scales = Float32Array.from(rows, row => row.reduce((max, value) => Math.max(max, Math.abs(value)), 0) / 127);
+function quantizeRows(name: string, rows: Float32Array[], biases: Float32Array): QuantizedLayer {
+    const scale = rows.reduce((max, row) => Math.max(max, ...row.map(Math.abs)), 0) / 127;
     const values = new Int8Array(rows.length * rows[0].length);
     rows.forEach((row, rowIndex) => {
-        const integers = row.map(value => Math.round(value / scales[rowIndex]));
+        const integers = row.map(value => Math.round(value / scale));
         values.set(integers, rowIndex * row.length);
     });
-    return { values, scales, biases };
+    return { name, values, scale, biases };
 }
 
 /** Subtracting the mean from all embeddings shifts all logits equally. */
@@ -78,8 +84,16 @@ export async function computeOutputScreen(weights: MarianWeights, hiddenVectors:
     const reductionRows = reduction.map((row, axis) => Float32Array.from(row, value => value / axisNorms[axis]));
 
     const outputBiases = weights.getFloats('decoder_ff_logit_out_b');
-    const tokenRows = Array.from(outputBiases, (_, tokenId) => getRow(components, tokenId));
+    const tokenIds = Int32Array.from(outputBiases.keys()).filter(id => id < FIRST_PIECE_ID || outputBiases[id] > MIN_OUTPUT_BIAS);
+    const tokenRows = Array.from(tokenIds, tokenId => getRow(components, tokenId));
     const expansionRows = tokenRows.map(row => row.subarray(0, RANK).map((value, axis) => value * axisNorms[axis]));
-    const biases = outputBiases.map((bias, tokenId) => bias + ERROR_MARGIN * Math.hypot(...tokenRows[tokenId].subarray(RANK)));
-    return { reduction: quantizeRows(reductionRows, new Float32Array(RANK)), expansion: quantizeRows(expansionRows, biases) };
+    const biases = Float32Array.from(
+        tokenIds,
+        (id, index) => outputBiases[id] + ERROR_MARGIN * Math.hypot(...tokenRows[index].subarray(RANK)),
+    );
+    return {
+        reduction: quantizeRows('screen_reduction', reductionRows, new Float32Array(RANK)),
+        expansion: quantizeRows('screen_expansion', expansionRows, biases),
+        tokenIds,
+    };
 }

@@ -3,15 +3,13 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { getLanguagePair, type Direction } from '~/modules/language';
 import { BatchQueue } from '~/modules/translator/neural/batch-queue';
-import type { ModelSession } from '~/modules/translator/neural/neural-model';
-import { getRow, type RowTensor } from '~/modules/translator/neural/tensor-rows';
+import { MODEL_WIDTH, type ModelSession } from '~/modules/translator/neural/neural-model';
 import type { Tokenizer } from '~/modules/translator/neural/tokenizer';
-import { addDecoderLayers } from './decoder-graph';
+import { addDecoderGraph } from './decoder-graph';
 import { addEncoderGraph } from './encoder-graph';
 import { GraphBuilder } from './graph-builder';
 import { LayerBuilder } from './layer-builder';
 import type { MarianWeights } from './marian-weights';
-import { addFullOutputLayer } from './output-layer';
 import { createWasmSession } from './wasm-runtime';
 import { WeightsFile } from './weights-file';
 
@@ -21,7 +19,7 @@ export async function sampleHiddenVectors(direction: Direction, weights: MarianW
         name => new LayerBuilder(new GraphBuilder(name, new WeightsFile(name)), weights),
     );
     addEncoderGraph(encoderLayers);
-    addFullOutputLayer(decoderLayers, addDecoderLayers(decoderLayers));
+    addDecoderGraph(decoderLayers);
     const encoder = await createWasmSession(encoderLayers.graph);
     const decoder = await createWasmSession(decoderLayers.graph);
 
@@ -29,8 +27,8 @@ export async function sampleHiddenVectors(direction: Direction, weights: MarianW
     const recordingDecoder: ModelSession = {
         async run(feeds) {
             const outputs = await decoder.run(feeds);
-            for (let rowIndex = 0; rowIndex < outputs.hidden.dims[0]; rowIndex++) {
-                hiddenVectors.push([...getRow(outputs.hidden as RowTensor, rowIndex)]);
+            for (let offset = 0; offset < outputs.scores.size; offset += MODEL_WIDTH) {
+                hiddenVectors.push([...(outputs.scores.data as Float32Array).subarray(offset, offset + MODEL_WIDTH)]);
             }
             return outputs;
         },

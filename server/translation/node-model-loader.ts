@@ -4,7 +4,7 @@ import { InferenceSession } from 'onnxruntime-node';
 import { VOCABULARY_FILE } from '~/modules/translator/neural/model-files';
 import type { ModelLoader } from '~/modules/translator/neural/neural-model';
 
-const SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1, interOpNumThreads: 1, enableMemPattern: false };
+const SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1, interOpNumThreads: 1 };
 
 export function createNodeModelLoader(modelDirectory: string): ModelLoader {
     return {

@@ -1,15 +1,16 @@
 import path from 'node:path';
 import { Piscina } from 'piscina';
-import { directionSchema, type Direction } from '~/modules/language';
+import { directionSchema, getLanguagePair, type Direction } from '~/modules/language';
 import { TranslationCancelledError } from '~/modules/translator/neural/decode-batch';
 import type { ModelInput, TranslateSentence } from '~/modules/translator/neural/model-input';
+import { translateText } from '~/modules/translator/translate-text';
 import type { ServerContext } from '../server-context';
 import { TYPESCRIPT_EXEC_ARGV } from '../typescript-loader';
-import { assignSentences } from './assign-sentences';
+import { assignSentences, estimateBatchCost } from './assign-sentences';
 import type { TranslationTask } from './translation-worker';
 
 export interface TranslationPool {
-    /** Returns the translator for one request. After `signal` aborts, its sentences reject within one decoder step. */
+    /** Returns the translator for one request. After `signal` aborts, its sentences reject within one decoder run. */
     createTranslator(direction: Direction, signal?: AbortSignal): TranslateSentence;
     /** Whether a new request must be refused. */
     isFull(): boolean;
@@ -18,7 +19,8 @@ export interface TranslationPool {
 /** A pool of one thread, so that tasks can be assigned by size. Piscina replaces the thread when it dies. */
 interface Worker {
     thread: Piscina<TranslationTask, string[]>;
-    queuedCharacters: number;
+    /** The summed `estimateBatchCost` of its unfinished tasks. */
+    load: number;
 }
 
 interface PendingSentence {
@@ -30,14 +32,15 @@ interface PendingSentence {
 type TaskOptions = Omit<TranslationTask, 'inputs'>;
 
 /** About two seconds of work for one worker. */
-const MAX_QUEUED_CHARACTERS = 20_000;
-/** A worker with more queued than this takes no priority tasks, which would otherwise starve its queue. */
-const MAX_QUEUED_CHARACTERS_FOR_PRIORITY = 10_000;
+const MAX_LOAD = 20_000;
+/** A worker with a higher load takes no priority tasks, which would otherwise starve its queue. */
+const MAX_LOAD_FOR_PRIORITY = 10_000;
+const WARM_UP_TEXTS = { en: 'The ferry crosses the river 12 times a day.', nl: 'De pont steekt de rivier 12 keer per dag over.' };
 
 async function runTask(worker: Worker, sentences: PendingSentence[], options: TaskOptions): Promise<void> {
     const inputs = sentences.map(sentence => sentence.input);
-    const characterCount = inputs.reduce((sum, input) => sum + input.text.length, 0);
-    worker.queuedCharacters += characterCount;
+    const cost = estimateBatchCost(inputs.map(input => input.text.length));
+    worker.load += cost;
     try {
         const translations = await worker.thread.run({ ...options, inputs });
         sentences.forEach((sentence, index) => sentence.resolve(translations[index]));
@@ -45,19 +48,19 @@ async function runTask(worker: Worker, sentences: PendingSentence[], options: Ta
         const isCancelled = Atomics.load(options.cancellationFlag, 0) === 1;
         sentences.forEach(sentence => sentence.reject(isCancelled ? new TranslationCancelledError() : error));
     } finally {
-        worker.queuedCharacters -= characterCount;
+        worker.load -= cost;
     }
 }
 
 function dispatchFirstSentence(workers: Worker[], sentence: PendingSentence, options: TaskOptions): void {
-    const worker = workers.reduce((best, candidate) => (candidate.queuedCharacters < best.queuedCharacters ? candidate : best));
-    void runTask(worker, [sentence], { ...options, hasPriority: worker.queuedCharacters < MAX_QUEUED_CHARACTERS_FOR_PRIORITY });
+    const worker = workers.reduce((best, candidate) => (candidate.load < best.load ? candidate : best));
+    void runTask(worker, [sentence], { ...options, hasPriority: worker.load < MAX_LOAD_FOR_PRIORITY });
 }
 
 function dispatchSentences(workers: Worker[], sentences: PendingSentence[], options: TaskOptions): void {
     const assignments = assignSentences(
         sentences.map(sentence => sentence.input.text.length),
-        workers.map(worker => worker.queuedCharacters),
+        workers.map(worker => worker.load),
     );
     assignments.forEach((sentenceIndices, workerIndex) => {
         const batch = sentenceIndices.map(index => sentences[index]);
@@ -97,23 +100,29 @@ function startWorker(modelDirectory: string, { logger, shutdownSignal }: ServerC
         maxThreads: 1,
         concurrentTasksPerWorker: Infinity,
         atomics: 'disabled',
+        // Frequent young-generation collections free the tensors of finished steps early.
+        resourceLimits: { maxYoungGenerationSizeMb: 3 },
     });
     thread.on('error', (error: Error) => logger.error(`A translation worker failed with ${error.name}`));
     shutdownSignal.addEventListener('abort', () => void thread.close());
-    return { thread, queuedCharacters: 0 };
+    return { thread, load: 0 };
+}
+
+/** Loads both models, and builds the pipeline's indexes, before the first request needs them. */
+async function warmUpWorker(worker: Worker): Promise<void> {
+    for (const direction of directionSchema.options) {
+        const pair = getLanguagePair(direction);
+        await translateText({ ...pair, text: WARM_UP_TEXTS[pair.source] }, createTranslator([worker], direction));
+    }
 }
 
 /** Starts WORKER_COUNT threads, and resolves once each has run both models. */
 export async function startTranslationPool(modelDirectory: string, context: ServerContext): Promise<TranslationPool> {
     context.shutdownSignal.throwIfAborted();
-    // ONNX Runtime reads the process's environment, of which a worker thread has only a copy.
-    process.env.ORT_DISABLE_TELEMETRY = '1';
     const workers = Array.from({ length: context.config.WORKER_COUNT }, () => startWorker(modelDirectory, context));
-    for (const direction of directionSchema.options) {
-        await Promise.all(workers.map(worker => createTranslator([worker], direction)({ text: 'Amsterdam' })));
-    }
+    await Promise.all(workers.map(warmUpWorker));
     return {
         createTranslator: (direction, signal) => createTranslator(workers, direction, signal),
-        isFull: () => workers.every(worker => worker.queuedCharacters > MAX_QUEUED_CHARACTERS),
+        isFull: () => workers.every(worker => worker.load > MAX_LOAD),
     };
 }

@@ -14,7 +14,9 @@ export interface TranslationTask {
     cancellationFlag: Int32Array;
 }
 
-const MAX_BATCH_SIZE = 16;
+type TaskHandler = (task: TranslationTask) => Promise<string[]>;
+
+const MAX_BATCH_SIZE = 24;
 
 /** Returns a view of `model` whose runs first wait for `priorityQueue`. */
 function deferModel(model: NeuralModel, priorityQueue: BatchQueue): NeuralModel {
@@ -30,7 +32,7 @@ function deferModel(model: NeuralModel, priorityQueue: BatchQueue): NeuralModel 
     return { ...model, encoder: deferSession(model.encoder), decoder: deferSession(model.decoder) };
 }
 
-async function createTaskHandler(modelDirectory: string): Promise<(task: TranslationTask) => Promise<string[]>> {
+async function createTaskHandler(modelDirectory: string): Promise<TaskHandler> {
     const loader = createNodeModelLoader(modelDirectory);
     const tokenizer = await loadTokenizer(loader);
     const models = { 'en-nl': await loadModel(loader, 'en-nl', tokenizer), 'nl-en': await loadModel(loader, 'nl-en', tokenizer) };
@@ -43,4 +45,11 @@ async function createTaskHandler(modelDirectory: string): Promise<(task: Transla
     };
 }
 
-export default createTaskHandler(workerData.modelDirectory);
+let taskHandler: Promise<TaskHandler> | undefined;
+
+/** The first task loads the models, so that a load error reaches the caller. */
+export default async function runTask(task: TranslationTask): Promise<string[]> {
+    taskHandler ??= createTaskHandler(workerData.modelDirectory);
+    const handleTask = await taskHandler;
+    return handleTask(task);
+}

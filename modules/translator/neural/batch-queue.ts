@@ -2,6 +2,7 @@ import type { Direction } from '~/modules/language';
 import { decodeBatch, type SentenceJob } from './decode-batch';
 import type { ModelInput } from './model-input';
 import type { NeuralModel } from './neural-model';
+import { TensorBuffers } from './tensor-rows';
 
 interface QueuedJob extends SentenceJob {
     direction: Direction;
@@ -11,6 +12,7 @@ interface QueuedJob extends SentenceJob {
 export class BatchQueue {
     /** Resolves when the queue is empty. Undefined while it is idle. */
     drained?: Promise<void>;
+    readonly buffers = new TensorBuffers();
     private jobs: QueuedJob[] = [];
 
     constructor(
@@ -35,7 +37,7 @@ export class BatchQueue {
             const batch = this.jobs.filter(job => job.direction === direction).slice(0, this.maxBatchSize);
             this.jobs = this.jobs.filter(job => !batch.includes(job));
             try {
-                await decodeBatch(await this.getModel(direction), batch);
+                await decodeBatch(await this.getModel(direction), batch, this.buffers);
             } catch (error) {
                 batch.forEach(job => job.reject(error));
             }

@@ -2,7 +2,7 @@ import { Tensor } from 'onnxruntime-common';
 import { Hypothesis } from './hypothesis';
 import type { ModelInput } from './model-input';
 import { STATE_SIZE, type ModelSession, type NeuralModel } from './neural-model';
-import { createRowTensor, getRow, removeRow, type RowTensor } from './tensor-rows';
+import { getRow, removeRow, type RowTensor, type TensorBuffers } from './tensor-rows';
 import { END_TOKEN_ID } from './tokenizer';
 
 export interface SentenceJob {
@@ -28,6 +28,8 @@ interface Batch {
  * for any padded length, so a sentence translates identically in any batch.
  */
 const PADDING_MULTIPLE = 16;
+/** Cancellation and priority take effect between two runs. */
+const MAX_STEPS_PER_RUN = 8;
 
 export class TranslationCancelledError extends Error {
     name = 'AbortError';
@@ -51,10 +53,11 @@ function settleRow({ job, hypothesis }: Row): boolean {
     return false;
 }
 
-async function encodeRows(encoder: ModelSession, rows: Row[]): Promise<Batch> {
+async function encodeRows(encoder: ModelSession, rows: Row[], buffers: TensorBuffers): Promise<Batch> {
     const maxLength = Math.max(...rows.map(row => row.hypothesis.sourceIds.length));
     const paddedLength = Math.ceil(maxLength / PADDING_MULTIPLE) * PADDING_MULTIPLE;
-    const tensors: Batch['tensors'] = { state: createRowTensor(rows.length, [STATE_SIZE]) };
+    const tensors: Batch['tensors'] = { state: buffers.createTensor('state', [rows.length, STATE_SIZE]) };
+    tensors.state.data.fill(0);
     for (const [rowIndex, { hypothesis }] of rows.entries()) {
         const context = await encoder.run({
             token_ids: createIntegerTensor(hypothesis.sourceIds),
@@ -62,25 +65,30 @@ async function encodeRows(encoder: ModelSession, rows: Row[]): Promise<Batch> {
             padding: createIntegerTensor([paddedLength - hypothesis.sourceIds.length]),
         });
         for (const [name, { dims, data }] of Object.entries(context)) {
-            tensors[name] ??= createRowTensor(rows.length, dims);
+            tensors[name] ??= buffers.createTensor(name, [rows.length, ...dims]);
             getRow(tensors[name], rowIndex).set(data as Float32Array);
         }
     }
     return { rows, tensors };
 }
 
-async function runDecoderStep(decoder: ModelSession, { rows, tensors }: Batch, scoredIds: number[]): Promise<void> {
+async function runDecoder(decoder: ModelSession, { rows, tensors }: Batch, watchedIds: number[]): Promise<void> {
     const outputs = await decoder.run({
         ...tensors,
         token_ids: createIntegerTensor(rows.map(row => row.hypothesis.outputIds.at(-1) ?? END_TOKEN_ID)),
         positions: createIntegerTensor(rows.map(row => row.hypothesis.outputIds.length)),
-        scored_ids: createIntegerTensor(rows.flatMap(() => scoredIds)).reshape([rows.length, scoredIds.length]),
+        watched_ids: createIntegerTensor(rows.flatMap(() => watchedIds)).reshape([rows.length, watchedIds.length]),
+        max_steps: createIntegerTensor([rows.some(row => row.hypothesis.isConstrained) ? 1 : MAX_STEPS_PER_RUN]),
     });
     const bestIds = outputs.best_ids.data as Int32Array;
+    const scores = outputs.scores.data as Float32Array;
+    const candidateCount = scores.length / bestIds.length;
     const nextState = outputs.next_state as RowTensor;
-    rows.forEach(({ hypothesis }, rowIndex) => {
-        const getScore = (tokenId: number): number => getRow(outputs.scores as RowTensor, rowIndex)[scoredIds.indexOf(tokenId)];
-        if (hypothesis.advance(bestIds[rowIndex], getScore) === 'repeat') {
+    bestIds.forEach((bestId, index) => {
+        const rowIndex = index % rows.length;
+        const { hypothesis } = rows[rowIndex];
+        const getScore = (tokenId: number): number => scores[index * candidateCount + watchedIds.indexOf(tokenId)];
+        if (!hypothesis.isFinished && hypothesis.advance(bestId, getScore) === 'repeat') {
             getRow(nextState, rowIndex).set(getRow(tensors.state, rowIndex));
         }
     });
@@ -100,13 +108,12 @@ function removeSettledRows({ rows, tensors }: Batch): void {
 }
 
 /** Translates the jobs together with greedy decoding, and settles each one as soon as its sentence ends. */
-export async function decodeBatch(model: NeuralModel, jobs: SentenceJob[]): Promise<void> {
+export async function decodeBatch(model: NeuralModel, jobs: SentenceJob[], buffers: TensorBuffers): Promise<void> {
     const rows = jobs.map(job => ({ job, hypothesis: new Hypothesis(job.input, model.tokenizer) })).filter(row => !settleRow(row));
-    // These tokens are candidates at every step, whatever the output screen selects.
-    const scoredIds = [END_TOKEN_ID, ...new Set(rows.flatMap(row => row.hypothesis.preferredIds))];
-    const batch = await encodeRows(model.encoder, rows);
+    const watchedIds = [...new Set(rows.flatMap(row => row.hypothesis.watchedIds))];
+    const batch = await encodeRows(model.encoder, rows, buffers);
     while (batch.rows.length > 0) {
-        await runDecoderStep(model.decoder, batch, scoredIds);
+        await runDecoder(model.decoder, batch, watchedIds);
         removeSettledRows(batch);
     }
 }

@@ -9,8 +9,7 @@ const OUTPUT_LENGTH_MARGIN = 16;
 export class Hypothesis {
     readonly sourceIds: number[];
     readonly outputIds: number[] = [];
-    /** The tokens whose scores `advance` needs. */
-    readonly preferredIds: number[];
+    private readonly preferredIds: number[];
     private readonly avoidedIds: number[];
     private readonly prefixIds: number[];
     /** Set while the last output token is an avoided one, which may still turn out to start a longer word. */
@@ -30,6 +29,16 @@ export class Hypothesis {
     get isFinished(): boolean {
         const maxOutputLength = this.prefixIds.length + OUTPUT_LENGTH_FACTOR * this.sourceIds.length + OUTPUT_LENGTH_MARGIN;
         return this.isComplete || this.sourceIds.length > MAX_SOURCE_TOKENS || this.outputIds.length > maxOutputLength;
+    }
+
+    /** The tokens after which decoding must pause, or whose scores `advance` needs. */
+    get watchedIds(): number[] {
+        return [END_TOKEN_ID, ...this.avoidedIds, ...this.preferredIds];
+    }
+
+    /** Whether `advance` may overrule the model's next token. */
+    get isConstrained(): boolean {
+        return this.replacementId !== undefined || this.outputIds.length < this.prefixIds.length;
     }
 
     /** Applies one decoder step. On `repeat`, the step's input token was replaced, and the step must run again from its previous state. */

@@ -12,7 +12,7 @@ export interface LocalEngine {
     release(): Promise<void>;
 }
 
-const MAX_BATCH_SIZE = 12;
+const MAX_BATCH_SIZE = 8;
 const MAX_CACHED_SENTENCES = 500;
 
 export function createLocalEngine(loader: ModelLoader): LocalEngine {
@@ -23,6 +23,7 @@ export function createLocalEngine(loader: ModelLoader): LocalEngine {
     async function unloadModel(): Promise<void> {
         const model = loaded?.model;
         loaded = undefined;
+        queue.buffers.clear();
         await model?.encoder.release();
         await model?.decoder.release();
     }

@@ -17,8 +17,9 @@ export interface ModelLoader {
 /**
  * One direction's graphs.
  * - `encoder`, one sentence a run: `token_ids`, `positions` and `padding` → the context tensors (`keys_N`, `values_N`, `mask`).
- * - `decoder`, one step of a batch a run: `token_ids`, `positions`, `state`, `scored_ids` and the stacked context tensors →
- *   `best_ids`, `next_state`, and the logits of `scored_ids` as `scores`.
+ * - `decoder`, a batch a run: `token_ids`, `positions`, `state`, `watched_ids`, `max_steps` and the stacked context tensors →
+ *   `best_ids` [steps, rows], `scores` [steps, rows, candidates] and `next_state`. A run ends after `max_steps`, or when a row emits a
+ *   watched token. The candidates start with `watched_ids`.
  */
 export interface NeuralModel {
     tokenizer: Tokenizer;

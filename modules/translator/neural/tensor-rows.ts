@@ -3,9 +3,24 @@ import { Tensor, type TypedTensor } from 'onnxruntime-common';
 /** A tensor whose first dimension is the batch. Its data starts at byte 0 of its buffer: onnxruntime-react-native ignores `byteOffset`. */
 export type RowTensor = TypedTensor<'float32'>;
 
-export function createRowTensor(rowCount: number, rowDims: readonly number[]): RowTensor {
-    const size = rowDims.reduce((product, dim) => product * dim, rowCount);
-    return new Tensor('float32', new Float32Array(size), [rowCount, ...rowDims]);
+/** Keeps the largest buffer of each name. Allocating megabytes for each batch would trigger full garbage collections. */
+export class TensorBuffers {
+    private readonly buffers = new Map<string, Float32Array>();
+
+    /** The tensor's content is undefined, and it is valid until the next call with the same `name`. */
+    createTensor(name: string, dims: number[]): RowTensor {
+        const size = dims.reduce((product, dim) => product * dim);
+        let buffer = this.buffers.get(name);
+        if (!buffer || buffer.length < size) {
+            buffer = new Float32Array(size);
+            this.buffers.set(name, buffer);
+        }
+        return new Tensor('float32', buffer.subarray(0, size), dims);
+    }
+
+    clear(): void {
+        this.buffers.clear();
+    }
 }
 
 /** Returns a view of the row's data. */

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { NDJSON_MEDIA_TYPE } from '~/modules/api/schemas/translate';
 import { assignSentences } from '~/server/translation/assign-sentences';
@@ -13,8 +14,23 @@ const LONG_INPUTS = buildLongText(80)
     .split(/(?<=\.) /)
     .map(text => ({ text }));
 
-test('assignSentences evens out the characters of the workers', () => {
-    expect(assignSentences([10, 50, 20, 20], [0, 0, 100])).toEqual([[1], [2, 3, 0], []]);
+test('assignSentences gives each worker sentences of similar length', () => {
+    expect(assignSentences([10, 50, 20, 20, 30], [0, 0])).toEqual([[1], [4, 2, 3, 0]]);
+});
+
+test('assignSentences skips a busy worker', () => {
+    expect(assignSentences([10, 20], [500, 0])).toEqual([[], [1, 0]]);
+});
+
+test('assignSentences assigns every sentence once', () => {
+    const property = fc.property(fc.array(fc.nat(500)), fc.array(fc.nat(20_000), { minLength: 1 }), (lengths, loads) => {
+        expect(
+            assignSentences(lengths, loads)
+                .flat()
+                .sort((a, b) => a - b),
+        ).toEqual([...lengths.keys()]);
+    });
+    fc.assert(property, { seed: 1 });
 });
 
 describeRequiring([NEEDS_RESOURCES], 'translation pool', () => {
