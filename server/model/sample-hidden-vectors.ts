@@ -40,7 +40,7 @@ export async function sampleHiddenVectors(direction: Direction, weights: MarianW
         .trim()
         .split('\n')
         .map(text => ({ text }));
-    const queue = new BatchQueue(async () => ({ tokenizer, encoder, decoder: recordingDecoder }), inputs.length);
+    const queue = new BatchQueue(async () => ({ tokenizer, encoder, decoder: recordingDecoder }), Infinity);
     await queue.translateInputs(direction, inputs, () => false);
     return new Matrix(hiddenVectors);
 }

@@ -16,7 +16,7 @@ export interface TranslationTask {
 
 type TaskHandler = (task: TranslationTask) => Promise<string[]>;
 
-const MAX_BATCH_SIZE = 24;
+const MAX_PADDED_CHARACTERS = 2800;
 
 /** Returns a view of `model` whose runs first wait for `priorityQueue`. */
 function deferModel(model: NeuralModel, priorityQueue: BatchQueue): NeuralModel {
@@ -36,8 +36,8 @@ async function createTaskHandler(modelDirectory: string): Promise<TaskHandler> {
     const loader = createNodeModelLoader(modelDirectory);
     const tokenizer = await loadTokenizer(loader);
     const models = { 'en-nl': await loadModel(loader, 'en-nl', tokenizer), 'nl-en': await loadModel(loader, 'nl-en', tokenizer) };
-    const priorityQueue = new BatchQueue(async direction => models[direction], MAX_BATCH_SIZE);
-    const standardQueue = new BatchQueue(async direction => deferModel(models[direction], priorityQueue), MAX_BATCH_SIZE);
+    const priorityQueue = new BatchQueue(async direction => models[direction], MAX_PADDED_CHARACTERS);
+    const standardQueue = new BatchQueue(async direction => deferModel(models[direction], priorityQueue), MAX_PADDED_CHARACTERS);
 
     return ({ direction, inputs, hasPriority, cancellationFlag }) => {
         const queue = hasPriority ? priorityQueue : standardQueue;

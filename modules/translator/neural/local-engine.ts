@@ -12,12 +12,12 @@ export interface LocalEngine {
     release(): Promise<void>;
 }
 
-const MAX_BATCH_SIZE = 8;
+const MAX_PADDED_CHARACTERS = 1600;
 const MAX_CACHED_SENTENCES = 500;
 
 export function createLocalEngine(loader: ModelLoader): LocalEngine {
     const cache = new LRUCache<string, string>({ max: MAX_CACHED_SENTENCES });
-    const queue = new BatchQueue(getModel, MAX_BATCH_SIZE);
+    const queue = new BatchQueue(getModel, MAX_PADDED_CHARACTERS);
     let loaded: { direction: Direction; model: NeuralModel } | undefined;
 
     async function unloadModel(): Promise<void> {
