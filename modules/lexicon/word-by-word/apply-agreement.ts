@@ -1,4 +1,5 @@
 import type { Language } from '~/modules/language';
+import { chooseIndefiniteArticle } from '~/modules/translator/indefinite-article';
 import type { Agreement, PersonForms } from '../lexicon-format';
 import type { GlossedUnit } from './choose-glosses';
 
@@ -55,7 +56,7 @@ export function applyAgreement(units: GlossedUnit[], index: number, lang: Langua
         return conjugateVerb(persons, units, index, lang) ?? text;
     }
     if (text === 'a') {
-        return /^(?:[aeio]|u(?!ni|s)|hour)/i.test(units[index + 1]?.gloss?.[0] ?? '') ? 'an' : text;
+        return chooseIndefiniteArticle(units[index + 1]?.gloss?.[0] ?? '');
     }
     const noun = findModifiedNoun(units, index);
     if (partOfSpeech === 'determiner' && noun?.article === 'het' && lang === 'en') {

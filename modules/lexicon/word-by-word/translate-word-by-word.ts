@@ -6,6 +6,7 @@ import { findSentencePair } from '../sentence-pairs';
 import type { ShardReader } from '../shard-reader';
 import { adjustSyntax } from './adjust-syntax';
 import { applyAgreement } from './apply-agreement';
+import { applyImperative } from './apply-imperative';
 import { chooseGlosses } from './choose-glosses';
 import { matchUnits } from './match-units';
 
@@ -19,7 +20,12 @@ async function glossSentence(reader: ShardReader, request: TranslateRequest): Pr
     }
     const { text, source } = request;
     const { units, trailing } = await matchUnits(reader, text.replace(WORD_INTERNAL_MARKS[source], '$1'), source);
-    const glossedUnits = adjustSyntax(chooseGlosses(units, source), source, trailing.includes('?'));
+    const chosenUnits = chooseGlosses(units, source);
+    const glossedUnits = adjustSyntax(
+        source === 'en' ? applyImperative(chosenUnits, trailing) : chosenUnits,
+        source,
+        trailing.includes('?'),
+    );
     const parts = glossedUnits.map((unit, index) => {
         const translation = applyAgreement(glossedUnits, index, source) ?? unit.source;
         return translation ? unit.separator + translation : unit.separator.trimEnd();

@@ -11,7 +11,7 @@ export function getOtherFormality(formality: Formality): Formality {
 }
 
 /** Returns whether `dutchText` has a pronoun or courtesy word of `formality`. */
-export function usesFormality(dutchText: string, formality: Formality): boolean {
+function usesFormality(dutchText: string, formality: Formality): boolean {
     return dutchText.search(ADDRESS_FORMS[formality]) !== -1;
 }
 

@@ -15,3 +15,8 @@ export function createGlossary(wholeText: string, source: Language): Glossary {
     const factory = (factories[source] ??= createGlossaryFactory(GLOSSARY_DATA[source], source));
     return factory(wholeText);
 }
+
+/** Returns whether the glossary translates the whole of `text` without the model. */
+export function isGlossaryPhrase(text: string, source: Language): boolean {
+    return createGlossary(text, source).findTranslation(text) !== undefined;
+}

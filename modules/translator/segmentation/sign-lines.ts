@@ -1,5 +1,5 @@
 import type { Language } from '~/modules/language';
-import { createGlossary } from '~/modules/translator/glossary/glossary';
+import { isGlossaryPhrase } from '~/modules/translator/glossary/glossary';
 import { getInitialCase, isAllCapitals } from '~/modules/translator/letter-case';
 import { createWordSet } from '~/modules/translator/word-set';
 import type { Line } from './lines';
@@ -31,12 +31,11 @@ export function isSign(lines: Line[]): boolean {
 
 /** Returns whether `next` belongs to the same notice as the `line` above it: "NO" and "ENTRY", but not "NO ENTRY" and "STAFF ONLY". */
 export function continuesNotice(line: string, next: string, language: Language): boolean {
-    const isFixedPhrase = (text: string): boolean => createGlossary(text, language).findTranslation(text) !== undefined;
     const lastWord = line.slice(line.lastIndexOf(' ') + 1).toLowerCase();
     const nextWord = next.split(' ', 1)[0].toLowerCase();
     return (
         OPEN_LAST_WORDS[language].has(lastWord) ||
-        isFixedPhrase(`${line} ${next}`) ||
-        (LINKING_FIRST_WORDS[language].has(nextWord) && !isFixedPhrase(next))
+        isGlossaryPhrase(`${line} ${next}`, language) ||
+        (LINKING_FIRST_WORDS[language].has(nextWord) && !isGlossaryPhrase(next, language))
     );
 }

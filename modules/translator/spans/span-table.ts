@@ -1,4 +1,5 @@
-import { hasLetters } from '~/modules/translator/letter-case';
+import { chooseIndefiniteArticle } from '~/modules/translator/indefinite-article';
+import { hasLetters, matchLetterCase } from '~/modules/translator/letter-case';
 import { escapeRegExp, findWholeMatch } from '~/modules/translator/patterns';
 
 /** A part of a sentence whose translation is known before the model runs. */
@@ -18,15 +19,14 @@ export type ProtectSpan = (span: ProtectedSpan) => string;
 /** The protected spans of one sentence. In masked text each is a placeholder such as `ZX1`, which the model copies. */
 export class SpanTable {
     private readonly spans: ProtectedSpan[] = [];
-    private readonly placeholderPattern: RegExp = /ZX(\d+)/g;
-    private readonly prefix: string = 'ZX';
+    private readonly placeholderPattern: RegExp;
+    private readonly prefix: string;
 
     /** Lengthens the prefix until `sentence` does not contain it, so that no text of the user reads as a placeholder. */
     constructor(sentence: string) {
-        while (sentence.toUpperCase().includes(this.prefix)) {
-            this.prefix += 'Q';
-            this.placeholderPattern = new RegExp(`${this.prefix}(\\d+)`, 'g');
-        }
+        const collisionLengths = sentence.match(/ZXQ*/gi)?.map(collision => collision.length) ?? [];
+        this.prefix = 'ZX'.padEnd(Math.max(0, ...collisionLengths) + 1, 'Q');
+        this.placeholderPattern = new RegExp(`${this.prefix}(\\d+)`, 'g');
     }
 
     /** A span may enclose the placeholders of earlier spans. */
@@ -75,9 +75,7 @@ export class SpanTable {
     correctEnglishArticles(maskedText: string): string {
         return maskedText.replace(/\b([Aa])n? (?=([A-Z]+\d+))/g, (article, initial: string, placeholder: string) => {
             const word = this.replacePlaceholders(placeholder, span => (span.isVerbatim ? undefined : span.translation));
-            return word === placeholder
-                ? article
-                : initial + (/^(?!eu|one|uni(?!n)|u[rst][aeiu])(?:[aeiou]|hour)/i.test(word) ? 'n ' : ' ');
+            return word === placeholder ? article : `${matchLetterCase(initial, chooseIndefiniteArticle(word))} `;
         });
     }
 

@@ -8,6 +8,9 @@ const { translateWordByWord } = createLexicon(buildCoreLexiconReader());
 
 test.each([
     ['takes the longest phrase', 'The living room is cold.', 'De woonkamer is koud.'],
+    ['uses the imperative for an exclaimed verb', 'Wait!', 'Wacht!'],
+    ['uses the imperative for a command', 'Bring the book.', 'Breng het boek.'],
+    ['keeps the infinitive of a lone verb', 'bring', 'brengen'],
     ['inflects nouns and verbs', 'We bought two houses.', 'We kochten twee huizen.'],
     ['makes articles and adjectives agree', 'The small house has a red door.', 'Het kleine huis heeft een rode deur.'],
     ['leaves an adjective bare before an indefinite neuter noun', 'I see a small house.', 'Ik zie een klein huis.'],
@@ -30,6 +33,7 @@ test.each([
     ['joins a separable verb', 'Ik bel je morgen op.', 'I call you tomorrow.'],
     ['tells the two meanings of "zijn" apart', 'Zijn huizen zijn groter dan onze huizen.', 'His houses are bigger than our houses.'],
     ['tells "they" from "she"', 'Ze eten en ze drinkt.', 'They eat and she drinks.'],
+    ['chooses the indefinite article by sound', 'Ik heb een euro.', 'I have a euro.'],
     ['puts the subject before the verb', "'s Avonds eet hij een appel.", 'In the evening he eats an apple.'],
     ['translates a compound by its parts', 'Mijn fietssleutel is nieuw.', 'My bicycle key is new.'],
     ['keeps addresses', 'Schrijf naar info@water.nl of www.huis.nl/brood', 'Write to info@water.nl or www.huis.nl/brood'],
