@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 import { createApp } from './app';
 import { parseConfig } from './config';
 import { logUnexpectedError } from './http/error-handler';
+import { removeAbandonedFiles } from './resources/remove-abandoned-files';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
@@ -15,6 +16,7 @@ async function startServer(): Promise<void> {
         await app.close();
     });
     await app.listen({ host: config.HOST, port: config.PORT });
+    await removeAbandonedFiles(config.DATA_DIRECTORY).catch((error: Error) => app.log.warn(error.message));
 }
 
 startServer().catch((error: Error) => {

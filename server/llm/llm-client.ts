@@ -63,7 +63,13 @@ export class LlmClient {
     private async requestCompletion(messages: ChatMessage[], signal: AbortSignal): Promise<string | undefined> {
         const route = new URL(this.baseUrl).pathname === '/' ? '/v1/chat/completions' : '/chat/completions';
         const body = { model: this.model, messages, temperature: 0, stream: false };
-        const response = await axios.post(route, body, { baseURL: this.baseUrl, signal, maxContentLength: MAX_RESPONSE_BYTES });
+        // Without `proxy: false`, axios would send the user's text through the host in HTTP_PROXY.
+        const response = await axios.post(route, body, {
+            baseURL: this.baseUrl,
+            proxy: false,
+            signal,
+            maxContentLength: MAX_RESPONSE_BYTES,
+        });
         const [choice] = completionSchema.parse(response.data).choices;
         return choice.finish_reason === 'stop' ? choice.message.content : undefined;
     }

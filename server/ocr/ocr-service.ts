@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { OcrResponse } from '~/modules/api/schemas/ocr';
-import { createOverloadError } from '../http/http-error';
+import { SerialQueue } from '../serial-queue';
 import { RecognizerProcess, type RecognitionTask } from './recognizer-process';
 
 export interface OcrLimits {
@@ -11,16 +11,9 @@ export interface OcrLimits {
     idleTimeoutMs: number;
 }
 
-interface QueueEntry {
-    task: RecognitionTask;
-    resolve(response: OcrResponse): void;
-    reject(error: unknown): void;
-}
-
 /** Recognizes one image at a time, in a process that starts on demand and is replaced when it dies or hangs. */
 export class OcrService {
-    private queue: QueueEntry[] = [];
-    private activeEntry?: QueueEntry;
+    private readonly queue: SerialQueue;
     private recognizer?: RecognizerProcess;
     private stopTimer?: NodeJS.Timeout;
 
@@ -28,21 +21,12 @@ export class OcrService {
         private readonly languageDirectory: string,
         private readonly limits: OcrLimits,
         private readonly logger: FastifyBaseLogger,
-    ) {}
+    ) {
+        this.queue = new SerialQueue('text recognition', limits.maxQueueLength);
+    }
 
-    async recognizeImage(task: RecognitionTask, signal: AbortSignal): Promise<OcrResponse> {
-        signal.throwIfAborted();
-        if (this.queue.length >= this.limits.maxQueueLength) {
-            throw createOverloadError('text recognition');
-        }
-        return new Promise((resolve, reject) => {
-            const entry = { task, resolve, reject };
-            signal.addEventListener('abort', () => this.cancelEntry(entry, signal.reason));
-            this.queue.push(entry);
-            if (!this.activeEntry) {
-                void this.drainQueue();
-            }
-        });
+    recognizeImage(task: RecognitionTask, signal: AbortSignal): Promise<OcrResponse> {
+        return this.queue.runTask(() => this.runRecognizer(task, signal), signal);
     }
 
     /** Starts nothing when a recognizer is already running. */
@@ -59,29 +43,21 @@ export class OcrService {
         this.recognizer?.stop();
     }
 
-    private cancelEntry(entry: QueueEntry, reason: unknown): void {
-        entry.reject(reason);
-        this.queue = this.queue.filter(queuedEntry => queuedEntry !== entry);
-        if (entry === this.activeEntry) {
-            this.stopRecognizer();
-        }
-    }
-
     private scheduleStop(delayMs: number): void {
         clearTimeout(this.stopTimer);
         this.stopTimer = setTimeout(() => this.stopRecognizer(), delayMs).unref();
     }
 
-    private async drainQueue(): Promise<void> {
-        while ((this.activeEntry = this.queue.shift())) {
-            await this.runTask(this.activeEntry.task).then(this.activeEntry.resolve, this.activeEntry.reject);
-        }
-        this.scheduleStop(this.limits.idleTimeoutMs);
-    }
-
-    private async runTask(task: RecognitionTask): Promise<OcrResponse> {
+    private async runRecognizer(task: RecognitionTask, signal: AbortSignal): Promise<OcrResponse> {
         const recognizer = this.startRecognizer();
+        const cancelTask = (): void => recognizer.stop();
+        signal.addEventListener('abort', cancelTask);
         this.scheduleStop(this.limits.taskTimeoutMs);
-        return recognizer.runTask(task);
+        try {
+            return await recognizer.runTask(task);
+        } finally {
+            signal.removeEventListener('abort', cancelTask);
+            this.scheduleStop(this.limits.idleTimeoutMs);
+        }
     }
 }

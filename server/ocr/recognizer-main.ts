@@ -1,5 +1,6 @@
 import { getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
+import { exitWithParent } from '../exit-with-parent';
 import { decodePyramid } from './gray-image';
 import { recognizeImage } from './recognize-image';
 import type { RecognitionResult, RecognitionTask } from './recognizer-process';
@@ -20,6 +21,4 @@ async function runTask({ file, language }: RecognitionTask): Promise<Recognition
 }
 
 process.on('message', async (task: RecognitionTask) => process.send?.(await runTask(task).catch((error: Error) => error)));
-process.on('disconnect', () => process.exit());
-// A signal to the whole process group must not end a request in flight. The server stops this process when it has closed.
-process.on('SIGINT', () => undefined).on('SIGTERM', () => undefined);
+exitWithParent();

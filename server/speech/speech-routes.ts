@@ -1,4 +1,3 @@
-import type { FastifyError } from 'fastify';
 import {
     MAX_RECORDING_SECONDS,
     synthesizeRequestSchema,
@@ -6,9 +5,9 @@ import {
     transcribeResponseSchema,
 } from '~/modules/api/schemas/speech';
 import type { Capability } from '../capability';
+import { acceptUploads } from '../http/accept-uploads';
 import { createDisconnectSignal } from '../http/disconnect-signal';
 import type { HttpApp } from '../http/http-app';
-import { HttpError } from '../http/http-error';
 import { parseWav } from './recognition/parse-wav';
 import type { SynthesisService, TranscriptionService } from './speech-services';
 
@@ -16,24 +15,14 @@ import type { SynthesisService, TranscriptionService } from './speech-services';
 export const MAX_WAV_BYTES = 24_000_000;
 
 function registerTranscribeRoute(scope: HttpApp, transcription: Capability<TranscriptionService>): void {
-    // WAV has several media types, so the content decides whether a body is valid.
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
-    scope.setErrorHandler((error: FastifyError) => {
-        if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-            throw new HttpError(
-                413,
-                'too_large',
-                `The WAV file is too large; the limits are ${MAX_WAV_BYTES / 1e6} MB and ${MAX_RECORDING_SECONDS} s`,
-            );
-        }
-        throw error;
+    acceptUploads(scope, {
+        maxBytes: MAX_WAV_BYTES,
+        message: `The WAV file is too large; the limits are ${MAX_WAV_BYTES / 1e6} MB and ${MAX_RECORDING_SECONDS} s`,
     });
 
     scope.post(
         '/speech/transcribe',
         {
-            bodyLimit: MAX_WAV_BYTES,
             schema: { querystring: transcribeQuerySchema, response: { 200: transcribeResponseSchema } },
             // Refuses before the body is buffered.
             preParsing: async () => transcription.getService().assertCapacity(),

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, test, vi } from 'vitest';
 import { buildDirectoryOnce } from '~/server/resources/build-directory';
 import { fetchResource } from '~/server/resources/fetch-resource';
+import { MIN_ABANDONED_AGE_MS, removeAbandonedFiles } from '~/server/resources/remove-abandoned-files';
 import { startLoopbackServer } from '~/test/support/loopback-server';
 import { createTemporaryDirectory } from '~/test/support/temporary-directory';
 import { createTestContext } from '~/test/support/test-context';
@@ -82,5 +83,24 @@ describe('buildDirectoryOnce', () => {
         const writeFiles = vi.fn().mockRejectedValue(new Error('Disk full'));
         await expect(buildDirectoryOnce({ name: 'index', cacheKey: 1, writeFiles }, context)).rejects.toThrow('Disk full');
         expect(await readdir(path.join(dataDirectory, 'built'))).toEqual([]);
+    });
+});
+
+describe('removeAbandonedFiles', () => {
+    test.each([
+        ['deletes an old partial download', 'downloads/model.bin.1234.partial', 2 * MIN_ABANDONED_AGE_MS, 0],
+        ['deletes an old partial build', 'built/pack-1234.partial-abcd', 2 * MIN_ABANDONED_AGE_MS, 0],
+        ['keeps a download in progress', 'downloads/model.bin.1234.partial', 0, 1],
+        ['keeps an old complete download', 'downloads/model.bin', 2 * MIN_ABANDONED_AGE_MS, 1],
+    ])('%s', async (_name, relativePath, ageMs, expectedCount) => {
+        const dataDirectory = await createTemporaryDirectory();
+        const entryPath = path.join(dataDirectory, relativePath);
+        const modificationTime = new Date(Date.now() - ageMs);
+        await mkdir(entryPath, { recursive: true });
+        await utimes(entryPath, modificationTime, modificationTime);
+
+        await removeAbandonedFiles(dataDirectory);
+
+        expect(await readdir(path.dirname(entryPath))).toHaveLength(expectedCount);
     });
 });

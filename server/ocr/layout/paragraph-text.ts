@@ -1,5 +1,5 @@
 import type { Language } from '~/modules/language';
-import { createGlossary } from '~/modules/translator/glossary/glossary';
+import { isGlossaryPhrase } from '~/modules/translator/glossary/glossary';
 import { isAllCapitals } from '~/modules/translator/letter-case';
 import { isContinuationWord } from '~/modules/translator/segmentation/function-words';
 import { segmentText } from '~/modules/translator/segmentation/segment-text';
@@ -19,10 +19,6 @@ function isFull(row: Row, next: Row, paragraph: Paragraph): boolean {
     return row.right + (next.text.split(' ')[0].length + 2) * characterWidth > paragraph.right;
 }
 
-function isFixedPhrase(text: string, language: Language): boolean {
-    return createGlossary(text, language).findTranslation(text) !== undefined;
-}
-
 /** A sign in capitals is one phrase, unless it lists single words or a row is a notice of its own, as in "NO ENTRY", "STAFF ONLY". */
 function continuesCapitals(row: Row, next: Row, { rows }: Paragraph, language: Language): boolean {
     if (rows.length > MAX_SIGN_ROW_COUNT || rows.some(({ text }) => !isAllCapitals(text) || /\d/.test(text))) {
@@ -30,7 +26,7 @@ function continuesCapitals(row: Row, next: Row, { rows }: Paragraph, language: L
     }
     const startsWithLinkingWord = ({ text }: Row): boolean => isContinuationWord(text.split(' ')[0], language);
     const isList = rows.length > 2 && rows.every(other => !other.text.includes(' ') && !startsWithLinkingWord(other));
-    const isNotice = row.text.includes(' ') && isFixedPhrase(row.text, language) && !startsWithLinkingWord(next);
+    const isNotice = row.text.includes(' ') && isGlossaryPhrase(row.text, language) && !startsWithLinkingWord(next);
     return !isList && !isNotice;
 }
 
@@ -46,7 +42,7 @@ function isWrapped(row: Row, next: Row, paragraph: Paragraph, language: Language
     const wholeText = paragraph.rows.map(({ text }) => text).join(' ');
     return (
         !/[.!?:;]$/.test(row.text) &&
-        (continuesInLowerCase || continuesCapitals(row, next, paragraph, language) || isFixedPhrase(wholeText, language))
+        (continuesInLowerCase || continuesCapitals(row, next, paragraph, language) || isGlossaryPhrase(wholeText, language))
     );
 }
 

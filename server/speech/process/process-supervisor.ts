@@ -1,4 +1,4 @@
-import { createOverloadError } from '~/server/http/http-error';
+import { SerialQueue } from '~/server/serial-queue';
 import type { ServerContext } from '~/server/server-context';
 import { ModelProcess, type ModelProcessOptions } from './model-process';
 
@@ -8,14 +8,14 @@ export const MAX_QUEUE_LENGTH = 8;
 /** Queues requests for a `ModelProcess`, and replaces the process when it ends. Only the request in flight fails with it. */
 export class ProcessSupervisor<Request, Result> {
     private currentProcess?: Promise<ModelProcess<Request, Result>>;
-    /** The waiting jobs, in order of arrival. */
-    private readonly queue = new Set<() => Promise<void>>();
-    private isDraining = false;
+    private readonly queue: SerialQueue;
 
     private constructor(
         private readonly options: ModelProcessOptions,
         private readonly context: ServerContext,
-    ) {}
+    ) {
+        this.queue = new SerialQueue(options.name, MAX_QUEUE_LENGTH);
+    }
 
     /** Resolves once the first process has loaded its models. */
     static async start<Request, Result>(options: ModelProcessOptions, context: ServerContext): Promise<ProcessSupervisor<Request, Result>> {
@@ -26,39 +26,11 @@ export class ProcessSupervisor<Request, Result> {
 
     /** Throws a 503 when the queue is full. */
     assertCapacity(): void {
-        if (this.queue.size >= MAX_QUEUE_LENGTH) {
-            throw createOverloadError(this.options.name);
-        }
+        this.queue.assertCapacity();
     }
 
-    async runRequest(request: Request, signal: AbortSignal): Promise<Result> {
-        signal.throwIfAborted();
-        this.assertCapacity();
-        return new Promise((resolve, reject) => {
-            const runJob = (): Promise<void> =>
-                this.getProcess()
-                    .then(modelProcess => modelProcess.runRequest(request, signal))
-                    .then(resolve, reject);
-            signal.addEventListener('abort', () => {
-                this.queue.delete(runJob);
-                reject(signal.reason);
-            });
-            this.queue.add(runJob);
-            void this.drainQueue();
-        });
-    }
-
-    private async drainQueue(): Promise<void> {
-        if (this.isDraining) {
-            return;
-        }
-        this.isDraining = true;
-        // Iteration over a Set also visits the jobs that are added meanwhile.
-        for (const runJob of this.queue) {
-            this.queue.delete(runJob);
-            await runJob();
-        }
-        this.isDraining = false;
+    runRequest(request: Request, signal: AbortSignal): Promise<Result> {
+        return this.queue.runTask(async () => (await this.getProcess()).runRequest(request, signal), signal);
     }
 
     /** After a failed start, the next request tries again, so a process that cannot load does not restart in a loop. */

@@ -1,5 +1,6 @@
 import { availableParallelism, constants, setPriority } from 'node:os';
 import { setImmediate } from 'node:timers/promises';
+import { exitWithParent } from '~/server/exit-with-parent';
 import type { ChildMessage, ParentMessage } from './messages';
 
 const MAX_THREAD_COUNT = 4;
@@ -17,13 +18,14 @@ function sendMessage(message: ChildMessage<unknown>): void {
 }
 
 /**
- * The main function of a child process started by `ModelProcess`. The process exits when the server disconnects.
+ * The main function of a child process started by `ModelProcess`.
  *
  * Linux sets the priority of one thread, and new threads inherit it. Handlers therefore use the synchronous sherpa-onnx functions: the
  * asynchronous ones run on libuv's threads, which may predate this call.
  */
 export function serveRequests<Models, Request, Result>(loadHandler: (models: Models) => RequestHandler<Request, Result>): void {
     setPriority(constants.priority.PRIORITY_LOW);
+    exitWithParent();
     let handleRequest: RequestHandler<Request, Result>;
     let cancellation = new AbortController();
 

@@ -38,7 +38,7 @@ async function setup(respond = response => response.end(buildCompletion(LLM_TRAN
     return { chatRequests, translateRequest };
 }
 
-afterEach(() => vi.useRealTimers());
+afterEach(() => vi.useRealTimers().unstubAllEnvs());
 
 test("returns the LLM's translation with the source's outer white space", async () => {
     const { translateRequest } = await setup();
@@ -134,4 +134,15 @@ test('does not count a cancelled request as a failure', async () => {
     const { translateRequest } = await setup();
     await expect(translateRequest(STATEMENT, {}, AbortSignal.abort())).rejects.toMatchObject({ name: 'AbortError' });
     expect((await translateRequest(STATEMENT)).engines).toEqual(['llm']);
+});
+
+test('does not send the text through the proxy of the environment', async () => {
+    const handleProxyRequest = vi.fn((_request, response) => response.end());
+    vi.stubEnv('http_proxy', await startLoopbackServer(handleProxyRequest));
+    vi.stubEnv('no_proxy', 'pontje.example');
+    const { translateRequest } = await setup();
+
+    await translateRequest(STATEMENT);
+
+    expect(handleProxyRequest).not.toHaveBeenCalled();
 });

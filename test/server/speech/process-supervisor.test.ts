@@ -106,3 +106,12 @@ test('ends the process when the server closes', async () => {
     await app.close();
     await vi.waitFor(() => expect(() => process.kill(pid, 0)).toThrow('ESRCH'), 30_000);
 });
+
+test.each(['SIGINT', 'SIGTERM'])('keeps the process through a %s to the process group', async signalName => {
+    const { runAction } = await startSupervisor();
+    const { pid } = await runAction('echo');
+
+    process.kill(pid, signalName);
+
+    expect((await runAction('echo')).pid).toBe(pid);
+});
