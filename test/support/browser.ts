@@ -4,7 +4,7 @@ import { beforeAll, inject, onTestFinished } from 'vitest';
 import { launchApp, NEEDS_CHROMIUM, type AppOptions } from './chromium';
 import { describeRequiring } from './shared-data';
 
-export { findAccessibilityViolations, NEEDS_CHROMIUM, readRecords, setAirplaneMode } from './chromium';
+export { findAccessibilityViolations, readRecords, setAirplaneMode } from './chromium';
 
 declare module 'vitest' {
     interface ProvidedContext {

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** Keeps the page and Chromium's own services from reaching an outside address. */
+const LOOPBACK_ONLY_FLAG = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
 
 function findChromium() {
     const directories = (process.env.PATH ?? '').split(path.delimiter);
@@ -29,7 +31,7 @@ export interface AppOptions extends BrowserContextOptions {
 
 /** Opens the browser preview in a new Chromium, as a fresh install on a phone-sized screen. The caller closes `browser`. */
 export async function launchApp(previewUrl: string, { serverUrl, path = '/', microphoneFile, cameraFile, ...contextOptions }: AppOptions) {
-    const args = ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'];
+    const args = [LOOPBACK_ONLY_FLAG, '--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'];
     // A page that was loaded in airplane mode needs `local-network-access` to reach a loopback backend afterwards.
     const permissions = ['clipboard-read', 'clipboard-write', 'local-network-access', ...(contextOptions.permissions ?? [])];
     if (microphoneFile) {
@@ -53,7 +55,7 @@ export async function launchApp(previewUrl: string, { serverUrl, path = '/', mic
         await page.addInitScript(`window.testApiUrl = ${JSON.stringify(serverUrl)}`);
         // A development server would reload the page over these sockets when a file changes.
         await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
-        page.setDefaultNavigationTimeout(120_000);
+        page.setDefaultTimeout(120_000);
         await page.goto(path);
         return { browser, page };
     } catch (error) {

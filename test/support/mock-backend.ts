@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { onTestFinished } from 'vitest';
+import { startLoopbackServer } from './loopback-server';
 
 /** The NDJSON response to "One. Two." */
 export const FIRST_SEGMENT_LINE = '{"index":0,"count":2,"result":"Eén.","sourceStart":0,"sourceEnd":4,"engine":"neural"}\n';
@@ -11,7 +9,7 @@ export const LAST_SEGMENT_LINE = '{"index":1,"count":2,"result":" Twee.","source
 /** Starts a loopback server that records each request and allows any origin. It closes when the current test ends. */
 export async function startMockBackend(sendResponse: (response: ServerResponse) => void) {
     const requests: { url: URL; headers: IncomingHttpHeaders; body: Buffer }[] = [];
-    const server = createServer(async (request, response) => {
+    const url = await startLoopbackServer(async (request, response) => {
         response.setHeader('access-control-allow-origin', '*').setHeader('access-control-allow-headers', '*');
         if (request.method === 'OPTIONS') {
             response.end();
@@ -20,7 +18,5 @@ export async function startMockBackend(sendResponse: (response: ServerResponse) 
         requests.push({ url: new URL(request.url!, 'http://127.0.0.1'), headers: request.headers, body: await buffer(request) });
         sendResponse(response);
     });
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    onTestFinished(() => server.close().closeAllConnections());
-    return { requests, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
+    return { requests, url };
 }

@@ -4,7 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { CapabilityName, Health } from '~/modules/api/schemas/health';
 import { TYPESCRIPT_EXEC_ARGV } from '~/server/typescript-loader';
-import { PROJECT_DIRECTORY } from './test-paths';
+import { PROJECT_DIRECTORY, RESOURCE_MIRROR } from './test-paths';
 
 export interface ServerProcess {
     url: string;
@@ -25,13 +25,13 @@ export async function findFreePort(): Promise<number> {
     return port;
 }
 
-/** Starts the backend as `npm start` does, on a free loopback port. */
+/** Starts the backend as `npm start` does, on a free loopback port and with the local RESOURCE_MIRROR as its only source. */
 export async function startServerProcess(environment: Record<string, string>): Promise<ServerProcess> {
     const port = await findFreePort();
     const url = `http://127.0.0.1:${port}`;
     const child = spawn(process.execPath, [...TYPESCRIPT_EXEC_ARGV, 'server/server.ts'], {
         cwd: PROJECT_DIRECTORY,
-        env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: String(port) },
+        env: { ...process.env, RESOURCE_MIRROR, ...environment, HOST: '127.0.0.1', PORT: String(port) },
     });
     const exited = once(child, 'exit');
     let output = '';

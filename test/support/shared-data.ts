@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { describe, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { EVALUATION_DIRECTORY, RESOURCE_MIRROR } from './test-paths';
 
 export * from './test-paths';
@@ -13,17 +13,22 @@ export const NEEDS_EVALUATION_DATA = existsSync(EVALUATION_DIRECTORY)
     ? undefined
     : `EVALUATION_DIRECTORY (${EVALUATION_DIRECTORY}) does not exist`;
 
-/** Defines a suite that is skipped, with the reason, when a requirement is not met. With CI=true it fails instead. */
+function defineSkippedTests(defineSuite: () => void) {
+    try {
+        defineSuite();
+    } catch {
+        test('the tests that are defined from the missing data', () => undefined);
+    }
+}
+
+/** Defines a suite that is skipped, with the reason in its name, when a requirement is not met. With CI=true it fails instead. */
 export function describeRequiring(requirements: (string | undefined)[], name: string, defineSuite: () => void) {
     const reason = requirements.filter(Boolean).join('; ');
     if (!reason) {
         describe(name, defineSuite);
-        return;
+    } else if (process.env.CI === 'true') {
+        test(name, () => expect.fail(`A skip is a failure with CI=true: ${reason}`));
+    } else {
+        describe.skip(`${name} [${reason}]`, () => defineSkippedTests(defineSuite));
     }
-    test(name, ({ skip }) => {
-        if (process.env.CI === 'true') {
-            throw new Error(`A skip is a failure with CI=true: ${reason}`);
-        }
-        skip(reason);
-    });
 }

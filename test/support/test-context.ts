@@ -11,6 +11,10 @@ export const TEST_ENVIRONMENT = {
     WORKER_COUNT: '2',
     RATE_LIMIT_PER_MINUTE: '1000000',
     LOG_LEVEL: 'silent',
+    // A backend in a child process would otherwise inherit these from the shell.
+    LLM_BASE_URL: '',
+    LLM_MODEL: '',
+    SPEECH_MODEL_DIRECTORY: '',
 };
 
 /** Returns an app without routes, and its context. */

@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
+import { NEEDS_FONTS } from '~/test/support/fonts';
 import { createOcrServer } from '~/test/support/ocr-server';
+import { describeRequiring } from '~/test/support/shared-data';
 import { renderTextImage } from '~/test/support/text-image';
 
 const { app, postImage } = await createOcrServer();
@@ -14,35 +16,42 @@ function createBlankImage(width: number, height: number) {
         .toBuffer();
 }
 
-test('returns the text, and the box of its block as fractions of the image', async () => {
-    const response = await postImage(sign);
-    const box = { x: expect.closeTo(0.5, 1), y: expect.closeTo(0.46, 1), width: expect.closeTo(0.18, 1), height: expect.closeTo(0.06, 1) };
-    expect(response.json()).toEqual({
-        text: 'Alleen pinnen',
-        blocks: [{ text: 'Alleen pinnen', box, tilt: expect.closeTo(0, 0) }],
-        rotation: 0,
+describeRequiring([NEEDS_FONTS], 'an image with text', () => {
+    test('returns the text, and the box of its block as fractions of the image', async () => {
+        const response = await postImage(sign);
+        const box = {
+            x: expect.closeTo(0.5, 1),
+            y: expect.closeTo(0.46, 1),
+            width: expect.closeTo(0.18, 1),
+            height: expect.closeTo(0.06, 1),
+        };
+        expect(response.json()).toEqual({
+            text: 'Alleen pinnen',
+            blocks: [{ text: 'Alleen pinnen', box, tilt: expect.closeTo(0, 0) }],
+            rotation: 0,
+        });
     });
-});
 
-test.each(['application/octet-stream', 'application/x-www-form-urlencoded', 'application/json'])(
-    'reads an image sent as %s',
-    async contentType => {
-        const response = await postImage(sign, 'nl', contentType);
+    test.each(['application/octet-stream', 'application/x-www-form-urlencoded', 'application/json'])(
+        'reads an image sent as %s',
+        async contentType => {
+            const response = await postImage(sign, 'nl', contentType);
+            expect(response.json().text).toBe('Alleen pinnen');
+        },
+    );
+
+    test.each([
+        ['WebP', sharp(sign).webp()],
+        ['a CMYK JPEG', sharp(sign).flatten().toColourspace('cmyk').jpeg()],
+        ['a 16-bit PNG', sharp(sign).toColourspace('rgb16').png()],
+        [
+            'a transparent PNG whose text touches its edges',
+            sharp({ text: { text: 'Alleen pinnen', font: 'Liberation Sans, 40', rgba: true } }).png(),
+        ],
+    ])('reads %s', async (_name, image) => {
+        const response = await postImage(await image.toBuffer());
         expect(response.json().text).toBe('Alleen pinnen');
-    },
-);
-
-test.each([
-    ['WebP', sharp(sign).webp()],
-    ['a CMYK JPEG', sharp(sign).flatten().toColourspace('cmyk').jpeg()],
-    ['a 16-bit PNG', sharp(sign).toColourspace('rgb16').png()],
-    [
-        'a transparent PNG whose text touches its edges',
-        sharp({ text: { text: 'Alleen pinnen', font: 'Liberation Sans, 40', rgba: true } }).png(),
-    ],
-])('reads %s', async (_name, image) => {
-    const response = await postImage(await image.toBuffer());
-    expect(response.json().text).toBe('Alleen pinnen');
+    });
 });
 
 test.each([
