@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { openDictionary } from '~/components/dictionary/open-dictionary';
 import { WordWithArticle } from '~/components/dictionary/word-with-article';
 import { SpeakButton } from '~/components/speech/speak-button';
-import { AlertDialog } from '~/components/ui/alert-dialog';
+import type { AlertDialogProps } from '~/components/ui/alert-dialog';
 import { BottomSheet } from '~/components/ui/bottom-sheet';
 import { Button } from '~/components/ui/button';
 import { IconButton } from '~/components/ui/icon-button';
@@ -31,6 +31,15 @@ export function FavoriteSheet({ favorite, onClose }: FavoriteSheetProps): ReactN
     const note = draft.trim();
     const hasChanges = note !== favorite.note;
     const isTooLong = note.length > MAX_NOTE_LENGTH;
+    const discardDialog: AlertDialogProps = {
+        isDestructive: true,
+        title: t('confirmDiscard.title'),
+        message: t('confirmDiscard.message'),
+        confirmLabel: t('confirmDiscard.action'),
+        cancelLabel: t('confirmDiscard.cancel'),
+        onConfirm: onClose,
+        onCancel: () => setIsConfirmingDiscard(false),
+    };
 
     function saveNote(): void {
         updateFavoriteNote(favorite.id, note).then(onClose, ignoreWriteError);
@@ -50,6 +59,7 @@ export function FavoriteSheet({ favorite, onClose }: FavoriteSheetProps): ReactN
         <BottomSheet
             title={t('editTitle')}
             onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
+            dialog={isConfirmingDiscard ? discardDialog : undefined}
             footer={
                 <View className="flex-row flex-wrap gap-2">
                     <Button
@@ -85,17 +95,6 @@ export function FavoriteSheet({ favorite, onClose }: FavoriteSheetProps): ReactN
                 onChangeText={setDraft}
                 className="mt-4"
             />
-            {isConfirmingDiscard && (
-                <AlertDialog
-                    isDestructive
-                    title={t('confirmDiscard.title')}
-                    message={t('confirmDiscard.message')}
-                    confirmLabel={t('confirmDiscard.action')}
-                    cancelLabel={t('confirmDiscard.cancel')}
-                    onConfirm={onClose}
-                    onCancel={() => setIsConfirmingDiscard(false)}
-                />
-            )}
         </BottomSheet>
     );
 }

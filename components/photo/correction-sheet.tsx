@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AlertDialog } from '~/components/ui/alert-dialog';
+import type { AlertDialogProps } from '~/components/ui/alert-dialog';
 import { BottomSheet } from '~/components/ui/bottom-sheet';
 import { Button } from '~/components/ui/button';
 import { TextField } from '~/components/ui/text-field';
@@ -24,6 +24,14 @@ export function CorrectionSheet({ job, blockIndex, onClose }: CorrectionSheetPro
     const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
     const isEmpty = text.trim() === '';
     const removesBlock = isEmpty && blocks.length > 1;
+    const discardDialog: AlertDialogProps = {
+        isDestructive: true,
+        title: t('correct.discardTitle'),
+        message: t('correct.discardMessage'),
+        confirmLabel: t('correct.discard'),
+        onConfirm: onClose,
+        onCancel: () => setIsConfirmingDiscard(false),
+    };
 
     async function saveCorrection(): Promise<void> {
         setIsSaving(true);
@@ -35,6 +43,7 @@ export function CorrectionSheet({ job, blockIndex, onClose }: CorrectionSheetPro
         <BottomSheet
             title={t('correct.action')}
             onClose={text === recognizedText ? onClose : () => setIsConfirmingDiscard(true)}
+            dialog={isConfirmingDiscard ? discardDialog : undefined}
             footer={
                 <Button
                     label={t(removesBlock ? 'correct.remove' : 'correct.submit')}
@@ -46,16 +55,6 @@ export function CorrectionSheet({ job, blockIndex, onClose }: CorrectionSheetPro
             }>
             {/* The keyboard's language is usually not that of the text. */}
             <TextField label={t('correct.field')} multiline autoFocus autoCorrect={false} value={text} onChangeText={setText} />
-            {isConfirmingDiscard && (
-                <AlertDialog
-                    isDestructive
-                    title={t('correct.discardTitle')}
-                    message={t('correct.discardMessage')}
-                    confirmLabel={t('correct.discard')}
-                    onConfirm={onClose}
-                    onCancel={() => setIsConfirmingDiscard(false)}
-                />
-            )}
         </BottomSheet>
     );
 }

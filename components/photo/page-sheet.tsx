@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AlertDialog } from '~/components/ui/alert-dialog';
+import type { AlertDialogProps } from '~/components/ui/alert-dialog';
 import { BottomSheet } from '~/components/ui/bottom-sheet';
 import { Button } from '~/components/ui/button';
 import { ignoreWriteError } from '~/db/storage-error';
@@ -24,6 +24,14 @@ export function PageSheet({ job, pageIndex, onClose }: PageSheetProps): ReactNod
     const page = job.pages[pageIndex];
     const number = pageIndex + 1;
     const { width, height } = rotateSize(page, page.rotation);
+    const removalDialog: AlertDialogProps = {
+        isDestructive: true,
+        title: t('document.removePageTitle', { number }),
+        message: t('document.removePageMessage'),
+        confirmLabel: t('common:delete'),
+        onConfirm: removePage,
+        onCancel: () => setIsConfirmingRemoval(false),
+    };
 
     function removePage(): void {
         onClose();
@@ -34,6 +42,7 @@ export function PageSheet({ job, pageIndex, onClose }: PageSheetProps): ReactNod
         <BottomSheet
             title={t('document.page', { number })}
             onClose={onClose}
+            dialog={isConfirmingRemoval ? removalDialog : undefined}
             footer={
                 job.pages.length > 1 && (
                     <Button
@@ -47,16 +56,6 @@ export function PageSheet({ job, pageIndex, onClose }: PageSheetProps): ReactNod
             <View style={{ aspectRatio: width / height }}>
                 <MarkedPhoto page={{ ...page, blocks: null }} />
             </View>
-            {isConfirmingRemoval && (
-                <AlertDialog
-                    isDestructive
-                    title={t('document.removePageTitle', { number })}
-                    message={t('document.removePageMessage')}
-                    confirmLabel={t('common:delete')}
-                    onConfirm={removePage}
-                    onCancel={() => setIsConfirmingRemoval(false)}
-                />
-            )}
         </BottomSheet>
     );
 }

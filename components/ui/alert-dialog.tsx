@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from './button';
-import { Overlay } from './overlay';
+import { Overlay, OverlayLayer } from './overlay';
 import { Text } from './text';
 
-interface AlertDialogProps {
+export interface AlertDialogProps {
     title: string;
     message: string;
     confirmLabel: string;
@@ -15,8 +15,16 @@ interface AlertDialogProps {
     onCancel: () => void;
 }
 
-/** Asks for confirmation. Mount the dialog to open it. */
-export function AlertDialog({
+/** Asks for confirmation. Mount the dialog to open it. Above a sheet, use the sheet's `dialog` instead. */
+export function AlertDialog(props: AlertDialogProps): ReactNode {
+    return (
+        <Overlay label={props.title} onClose={props.onCancel}>
+            <AlertDialogLayer {...props} />
+        </Overlay>
+    );
+}
+
+export function AlertDialogLayer({
     title,
     message,
     confirmLabel,
@@ -27,7 +35,7 @@ export function AlertDialog({
 }: AlertDialogProps): ReactNode {
     const { t } = useTranslation();
     return (
-        <Overlay label={title} position="center" onClose={onCancel}>
+        <OverlayLayer position="center" onClose={onCancel}>
             <View className="mb-12 w-[86%] max-w-sm shrink self-center rounded-card border-hairline border-separator bg-card p-5">
                 <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-1.5">
                     <Text role="heading" size="xl" weight="semibold">
@@ -46,6 +54,6 @@ export function AlertDialog({
                     />
                 </View>
             </View>
-        </Overlay>
+        </OverlayLayer>
     );
 }

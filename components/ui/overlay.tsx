@@ -10,15 +10,17 @@ import { ToastHost } from './toast-host';
 
 interface OverlayProps {
     label: string;
-    position: 'center' | 'bottom';
-    /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
+    /** Called for Android's back button. */
     onClose: () => void;
+    /** One or more `OverlayLayer`s, topmost last. */
     children: ReactNode;
 }
 
-/** The modal layer of sheets and dialogs. */
-export function Overlay({ label, position, onClose, children }: OverlayProps): ReactNode {
-    const insets = useSafeAreaInsets();
+/**
+ * The modal window of sheets and dialogs. Overlays must not be nested: when two unmount together, iOS dismisses only the inner one, and the
+ * outer one then blocks every touch.
+ */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
     const isMotionReduced = useReducedMotion();
     return (
         <Modal
@@ -30,24 +32,36 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
             onRequestClose={onClose}>
             <GestureHandlerRootView>
                 <ThemeScope>
-                    <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
-                        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
-                            <View
-                                className={classNames('flex-1', position === 'center' ? 'justify-center' : 'justify-end')}
-                                style={{ paddingTop: insets.top + 12 }}>
-                                <Pressable
-                                    accessible={false}
-                                    tabIndex={-1}
-                                    className="absolute bottom-0 left-0 right-0 top-0"
-                                    onPress={onClose}
-                                />
-                                {children}
-                            </View>
-                        </KeyboardAvoidingView>
-                    </View>
+                    {children}
                     <ToastHost />
                 </ThemeScope>
             </GestureHandlerRootView>
         </Modal>
+    );
+}
+
+interface OverlayLayerProps {
+    position: 'center' | 'bottom';
+    /** True while another layer is above this one. */
+    isCovered?: boolean;
+    /** Called for a tap on the scrim and VoiceOver's escape gesture. */
+    onClose: () => void;
+    children: ReactNode;
+}
+
+/** A scrim with `children` on it, above the keyboard. */
+export function OverlayLayer({ position, isCovered = false, onClose, children }: OverlayLayerProps): ReactNode {
+    const insets = useSafeAreaInsets();
+    return (
+        <View aria-hidden={isCovered} className="absolute bottom-0 left-0 right-0 top-0 bg-scrim" onAccessibilityEscape={onClose}>
+            <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
+                <View
+                    className={classNames('flex-1', position === 'center' ? 'justify-center' : 'justify-end')}
+                    style={{ paddingTop: insets.top + 12 }}>
+                    <Pressable accessible={false} tabIndex={-1} className="absolute bottom-0 left-0 right-0 top-0" onPress={onClose} />
+                    {children}
+                </View>
+            </KeyboardAvoidingView>
+        </View>
     );
 }

@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { Modal } from 'react-native';
 import { favoritesCollection, importFavorites } from '~/db/repositories/favorites.repository';
 import { fakeStorage } from '~/test/fakes/android-async-storage';
 import { buildCard, buildFavorite } from '~/test/support/record-factories';
@@ -68,6 +69,26 @@ describe('the edit sheet', () => {
         const { user } = await editHouseNote('Rhymes with muis');
         await user.press(screen.getByRole('button', { name: 'Close' }));
         expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    test('asks in its own modal, since iOS cannot dismiss nested ones together', async () => {
+        const { user } = await editHouseNote('Rhymes with muis');
+        await user.press(screen.getByRole('button', { name: 'Close' }));
+        expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+    });
+
+    test("keeps the typed note when Android's back button closes the question", async () => {
+        const { user } = await editHouseNote('Rhymes with muis');
+        await user.press(screen.getByRole('button', { name: 'Close' }));
+        fireEvent(screen.getByText('Discard your changes?'), 'requestClose');
+        expect(screen.getByLabelText('Note')).toHaveDisplayValue('Rhymes with muis');
+    });
+
+    test('closes when the note is discarded', async () => {
+        const { user } = await editHouseNote('Rhymes with muis');
+        await user.press(screen.getByRole('button', { name: 'Close' }));
+        await user.press(screen.getByRole('button', { name: 'Discard' }));
+        expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
     });
 
     test('refuses a note past the limit', async () => {
