@@ -22,6 +22,8 @@ export function RootStack(): ReactNode {
                     headerShown: false,
                     contentStyle: { backgroundColor: background },
                     animation: isMotionReduced ? 'none' : 'default',
+                    // By default, iOS 26 goes back on any drag to the right, such as on the slider or while holding the talk button.
+                    fullScreenGestureEnabled: false,
                 }}
             />
         </ThemeProvider>

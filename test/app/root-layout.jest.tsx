@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { useTranslation } from 'react-i18next';
+import { ScreenStackItem } from 'react-native-screens';
 import { Text } from '~/components/ui/text';
 import { updateSettings } from '~/db/repositories/settings.repository';
 import { ignoreWriteError } from '~/db/storage-error';
@@ -67,6 +68,12 @@ test('recovers from a rendering error', async () => {
 
     expect(await screen.findByText('Recovered')).toBeOnTheScreen();
     consoleError.mockRestore();
+});
+
+test('only a swipe from the edge goes back', async () => {
+    await renderApp({ url: '/settings' });
+
+    expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)?.props.fullScreenSwipeEnabled).toBe(false);
 });
 
 test('an unknown route leads back to Translate', async () => {
