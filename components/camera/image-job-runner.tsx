@@ -1,10 +1,10 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { describeJobStatus } from '~/components/photo/describe-job-status';
 import { subscribeToHistoryRemovals } from '~/db/repositories/history.repository';
 import { imageJobsCollection } from '~/db/repositories/image-jobs.repository';
 import { useIsOnline } from '~/hooks/use-connectivity';
+import { useForegroundEffect } from '~/hooks/use-foreground-effect';
 import { useImageJobs } from '~/hooks/use-image-jobs';
 import { i18n } from '~/i18n/i18n';
 import type { ImageJob } from '~/modules/image-jobs/image-job';
@@ -32,11 +32,8 @@ export function ImageJobRunner(): ReactNode {
 
     useEffect(() => void imageJobs.runJobs(), [imageJobs, isOnline]);
 
-    useEffect(() => {
-        // iOS reports no network change to an app in the background.
-        const subscription = AppState.addEventListener('change', appState => appState === 'active' && imageJobs.runJobs());
-        return () => subscription.remove();
-    }, [imageJobs]);
+    // iOS reports no network change to an app in the background.
+    useForegroundEffect(imageJobs.runJobs);
 
     useEffect(() => {
         imageJobs.deleteJobsWithoutHistory().then(imageJobs.deleteOrphanedPhotos).catch(ignoreCleanupError);

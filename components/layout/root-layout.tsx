@@ -1,12 +1,12 @@
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { colorScheme } from 'nativewind';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ImageJobRunner } from '~/components/camera/image-job-runner';
 import { ToastHost } from '~/components/ui/toast-host';
 import { subscribeToWriteFailures } from '~/db/storage-error';
+import { useForegroundEffect } from '~/hooks/use-foreground-effect';
 import { useSettings } from '~/hooks/use-settings';
 import { getSystemLanguage, i18n } from '~/i18n/i18n';
 import { checkIsOnline } from '~/modules/connectivity';
@@ -31,11 +31,8 @@ export function RootLayout(): ReactNode {
 
     useEffect(() => subscribeToWriteFailures(() => showToast({ message: i18n.t('writeFailed') })), []);
 
-    useEffect(() => {
-        // iOS reports no network change to an app in the background.
-        const subscription = AppState.addEventListener('change', appState => appState === 'active' && checkIsOnline());
-        return () => subscription.remove();
-    }, []);
+    // iOS reports no network change to an app in the background.
+    useForegroundEffect(checkIsOnline);
 
     if (isLoading) {
         return null;

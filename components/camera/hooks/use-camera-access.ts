@@ -1,6 +1,6 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useForegroundEffect } from '~/hooks/use-foreground-effect';
 
 export interface CameraAccess {
     status: 'checking' | 'granted' | 'denied';
@@ -19,9 +19,8 @@ export function useCameraAccess(): CameraAccess {
             .then(({ status }) => (status === 'undetermined' ? requestPermission() : undefined))
             .catch(() => undefined)
             .then(() => setIsChecking(false));
-        const subscription = AppState.addEventListener('change', appState => appState === 'active' && getPermission());
-        return () => subscription.remove();
     }, [getPermission, requestPermission]);
+    useForegroundEffect(getPermission);
 
     if (permission?.granted) {
         return { status: 'granted' };
