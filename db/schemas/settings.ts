@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { speechRateSchema } from '~/modules/api/schemas/speech';
-import { directionSchema, formalitySchema, languageSchema } from '~/modules/language';
+import { directionSchema, formalitySchema, languageSchema, type Formality } from '~/modules/language';
 
 export const settingsSchema = z.object({
     defaultDirection: directionSchema,
@@ -24,3 +24,7 @@ export const DEFAULT_SETTINGS: Settings = {
     cardFrontLanguage: 'en',
     hasOfferedPack: false,
 };
+
+export function getRequestFormality(setting: Settings['formality']): Formality | undefined {
+    return setting === 'auto' ? undefined : setting;
+}

@@ -1,4 +1,5 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { conversationsCollection } from '~/db/repositories/conversations.repository';
@@ -39,6 +40,13 @@ test('offline without the pack, a message stays with the request to download it'
     await sendText('en', 'Thank you.');
     expect(withinHalf('en').getByText('Thank you.')).toBeTruthy();
     expect(withinHalf('en').getByText('Download the offline pack in Settings to translate offline.')).toBeTruthy();
+});
+
+test('a turn is stored although its history item could not be', async () => {
+    const { sayText } = await renderConversation();
+    jest.spyOn(AsyncStorage, 'multiSet').mockRejectedValueOnce(new Error('disk I/O error'));
+    await sayText('en', 'Thank you.');
+    expect(await conversationsCollection.loadRecords()).toMatchObject([{ turns: [{ original: 'Thank you.' }] }]);
 });
 
 test('online, the halves can type instead', async () => {

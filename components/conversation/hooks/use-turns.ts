@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { mergeTurns, saveTurns } from '~/db/repositories/conversations.repository';
 import { addTranslation, updateTranslation } from '~/db/repositories/history.repository';
 import type { Side, Turn } from '~/db/schemas/conversation';
+import { getRequestFormality } from '~/db/schemas/settings';
 import type { NewTranslation } from '~/db/schemas/translation';
 import { ignoreWriteError } from '~/db/storage-error';
 import { useSettings } from '~/hooks/use-settings';
@@ -62,13 +63,14 @@ export function useTurns(conversationId: string, storedTurns: readonly Turn[] | 
         if (engine === 'offline') {
             AccessibilityInfo.announceForAccessibility(result);
         }
-        await saveTurns(conversationId, [{ ...turn, translationId: await saveToHistory(turn, engine) }]);
+        const translationId = await saveToHistory(turn, engine).catch(ignoreWriteError);
+        await saveTurns(conversationId, [{ ...turn, translationId }]);
         setUnsavedTurns(current => current.filter(unsavedTurn => unsavedTurn !== turn));
     }
 
     function translateTurn(fields: Omit<Turn, 'translated' | 'isApproximate'>): void {
         const turn = { ...fields, translated: '', isApproximate: false };
-        const formality = turn.lang === 'en' && settings.formality !== 'auto' ? settings.formality : undefined;
+        const formality = turn.lang === 'en' ? getRequestFormality(settings.formality) : undefined;
         showTurn({ ...turn, isTranslating: true });
         translate({ text: turn.original, source: turn.lang, target: getOtherLanguage(turn.lang), formality }).then(
             outcome => completeTurn(turn, outcome).catch(ignoreWriteError),

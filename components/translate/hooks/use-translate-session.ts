@@ -1,14 +1,14 @@
 import useMemoizedFn from 'ahooks/lib/useMemoizedFn';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import type { Settings } from '~/db/schemas/settings';
+import { getRequestFormality, type Settings } from '~/db/schemas/settings';
 import type { Translation } from '~/db/schemas/translation';
 import { useIsOnline } from '~/hooks/use-connectivity';
 import { useIsPackInstalled } from '~/hooks/use-offline-pack';
 import { useSettings } from '~/hooks/use-settings';
 import { useSpeaker } from '~/hooks/use-speaker';
 import { useTranslator } from '~/hooks/use-translator';
-import { getLanguagePair, getOtherLanguage, type Formality } from '~/modules/language';
+import { getLanguagePair, getOtherLanguage } from '~/modules/language';
 import type { CompletedTranslation, SessionInput, SessionState } from '~/modules/translate-session/session-state';
 import { createTranslateSession } from '~/modules/translate-session/translate-session';
 import { createHistoryRecorder } from '../history-recorder';
@@ -28,10 +28,6 @@ export interface TranslateActions {
     /** Stores the result in an item that later edits leave unchanged. Resolves to whether it was stored. */
     saveResult(): Promise<boolean>;
     reopenTranslation(translation: Translation): void;
-}
-
-function getRequestFormality(setting: Settings['formality']): Formality | undefined {
-    return setting === 'auto' ? undefined : setting;
 }
 
 /** Connects a translate session to the settings, the history and auto-speak. */
