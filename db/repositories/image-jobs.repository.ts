@@ -1,5 +1,5 @@
 import { createCollection } from '~/db/collection';
-import type { NewTranslation } from '~/db/schemas/translation';
+import { isPhotoTranslation, type NewTranslation } from '~/db/schemas/translation';
 import { imageJobSchema, type ImageJob } from '~/modules/image-jobs/image-job';
 import type { ImageJobRepository } from '~/modules/image-jobs/image-job-repository';
 import { getOtherLanguage } from '~/modules/language';
@@ -8,11 +8,14 @@ import { addTranslation, deleteTranslation, historyCollection, loadRetainedTrans
 export const imageJobsCollection = createCollection({ name: 'image-jobs', schema: imageJobSchema });
 
 /**
- * Returns the id of the history item that belongs to `job` alone. Two photos of the same text within 60 s share one item, and a job
- * that was interrupted right after its item was saved does not know that item's id.
+ * Returns the id of the history item that belongs to `job` alone. A job shares the item of the same text that was typed or photographed
+ * within 60 s, and a job that was interrupted right after its item was saved does not know that item's id.
  */
 async function findOwnTranslationId(job: ImageJob): Promise<string | undefined> {
     const [jobs, history] = await Promise.all([imageJobsCollection.loadRecords(), historyCollection.loadRecords()]);
+    if (history.some(item => item.id === job.translationId && !isPhotoTranslation(item))) {
+        return undefined;
+    }
     const matchingItems = history.filter(
         item => item.mode === job.kind && item.sourceText === job.recognizedText && item.createdAt >= job.createdAt,
     );

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { historyCollection } from '~/db/repositories/history.repository';
+import { addTranslation, historyCollection } from '~/db/repositories/history.repository';
 import { getBlocks } from '~/modules/image-jobs/image-job';
 import { resetStorage } from '~/test/support/storage';
 import { createPhoto, loadJob, setUpJobs } from './job-fixture';
@@ -98,6 +98,21 @@ test('correcting one of two photos that share a history item leaves that item un
         { sourceText: 'Uitgang' },
         { id: first.translationId, sourceText: 'Ingang' },
     ]);
+});
+
+test('deleting a job keeps the typed history item that it shares', async () => {
+    const { capturePhoto, jobs } = setUpJobs();
+    const { translation } = await addTranslation({
+        sourceLang: 'nl',
+        targetLang: 'en',
+        sourceText: 'Ingang',
+        resultText: '[en] Ingang',
+        mode: 'text',
+        engine: 'online',
+        isApproximate: false,
+    });
+    await jobs.deleteJob((await capturePhoto('Ingang')).id);
+    expect(await historyCollection.loadRecords()).toEqual([translation]);
 });
 
 test('deleting a job deletes its photos and its history item', async () => {
