@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createTaskQueue } from '~/utils/task-queue';
 import { readEntries, removeEntries, writeEntries } from './key-value-storage';
 import { decodeRecord, encodeRecord, type RecordFormat } from './record-format';
 import { reportWriteFailure, StorageWriteError } from './storage-error';
@@ -46,13 +47,7 @@ export function createCollection<T extends { id: string }>(options: CollectionOp
     const store = createStore<CollectionState<T>>(() => ({ status: 'loading', records: [], unreadableIds: [] }));
     const recordsById = new Map<string, T>();
     const unreadableById = new Map<string, { corruptValue?: string }>();
-    let queue: Promise<unknown> = Promise.resolve();
-
-    function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-        const result = queue.then(task);
-        queue = result.catch(() => undefined);
-        return result;
-    }
+    const enqueueTask = createTaskQueue();
 
     function publishState(): void {
         const records = [...recordsById.values()].sort(

@@ -5,6 +5,7 @@ import { getOtherLanguage } from '~/modules/language';
 import { isSingleWord } from '~/modules/lexicon/single-word';
 import { classifyEdit, isOverwrite } from '~/modules/translate-session/classify-edit';
 import type { CompletedTranslation } from '~/modules/translate-session/session-state';
+import { createTaskQueue } from '~/utils/task-queue';
 
 /**
  * Keeps one history item for a text that is being typed. A draft is an item that was saved automatically since the source box was last
@@ -26,7 +27,7 @@ export function createHistoryRecorder(): HistoryRecorder {
     // The first word can have several: "Whet" proves to be a typing error, and not another word, only when "Wher" grows into "Where is".
     let drafts: Translation[] = [];
     let recordedText: string | undefined;
-    let queue: Promise<unknown> = Promise.resolve();
+    const enqueueTask = createTaskQueue();
 
     async function writeTranslation({ input, outcome, isSubmitted }: CompletedTranslation): Promise<boolean> {
         const sourceText = input.text.trim();
@@ -60,7 +61,7 @@ export function createHistoryRecorder(): HistoryRecorder {
     }
 
     function finalizeDrafts(savedText?: string): void {
-        queue = queue.then(() => {
+        void enqueueTask(() => {
             drafts = [];
             recordedText = savedText?.trim();
         });
@@ -70,16 +71,14 @@ export function createHistoryRecorder(): HistoryRecorder {
         finalizeDrafts,
 
         async recordTranslation(translation) {
-            const write = queue.then(() => writeTranslation(translation)).catch(ignoreWriteError);
-            queue = write;
-            return (await write) ?? false;
+            return (await enqueueTask(() => writeTranslation(translation)).catch(ignoreWriteError)) ?? false;
         },
 
         trackEdit(previousText, currentText) {
             if (currentText.trim() === '') {
                 finalizeDrafts();
             } else if (isOverwrite(previousText, currentText)) {
-                queue = queue.then(() => {
+                void enqueueTask(() => {
                     drafts = [];
                 });
             }

@@ -10,6 +10,7 @@ import {
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { createId } from '~/utils/create-id';
+import { createTaskQueue } from '~/utils/task-queue';
 import { RECORDING_SAMPLE_RATE, type AudioDevice, type Waveform } from './audio';
 
 /**
@@ -24,6 +25,12 @@ const PLAYBACK_MODE: Partial<AudioMode> = {
     shouldPlayInBackground: false,
     allowsBackgroundRecording: false,
 };
+
+/**
+ * A player reports its status twice a second while it plays. One that the system has paused, because the headphones were disconnected or
+ * another app took the audio focus, never reports an end.
+ */
+export const PLAYBACK_IDLE_TIMEOUT_MS = 5000;
 
 async function requestMicrophonePermission(): Promise<boolean> {
     // On Android a request pauses the activity even when the permission is already granted.
@@ -65,19 +72,32 @@ async function openMicrophone(onChunk: (chunk: Waveform) => void, signal: AbortS
 async function playFile(uri: string, signal: AbortSignal): Promise<void> {
     // Without keepAudioSessionActive, iOS deactivates the session 100 ms after a pause, which ends a recording started meanwhile.
     const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+    let idleTimer: ReturnType<typeof setTimeout> | undefined;
     try {
         await new Promise<void>((resolve, reject) => {
+            function restartIdleTimer(): void {
+                clearTimeout(idleTimer);
+                idleTimer = setTimeout(
+                    () => reject(new Error(`Playback made no progress for ${PLAYBACK_IDLE_TIMEOUT_MS} ms`)),
+                    PLAYBACK_IDLE_TIMEOUT_MS,
+                );
+            }
+
             signal.addEventListener('abort', () => resolve());
             player.addListener('playbackStatusUpdate', status => {
                 if (status.error) {
                     reject(new Error(`Playback failed: ${status.error}`));
                 } else if (status.didJustFinish) {
                     resolve();
+                } else if (status.playing) {
+                    restartIdleTimer();
                 }
             });
+            restartIdleTimer();
             player.play();
         });
     } finally {
+        clearTimeout(idleTimer);
         player.pause();
         // remove() only unregisters the player from the module; release() frees it.
         player.remove();
@@ -86,15 +106,9 @@ async function playFile(uri: string, signal: AbortSignal): Promise<void> {
 }
 
 export function createPhoneAudio(): AudioDevice {
-    let lastSessionChange: Promise<unknown> = Promise.resolve();
+    // Recording and playback share one audio session on iOS, so its changes run one at a time.
+    const queueSessionChange = createTaskQueue();
     let recordingSignal: AbortSignal | undefined;
-
-    /** Runs changes to the audio session one at a time, because recording and playback share one session on iOS. */
-    function queueSessionChange(changeSession: () => Promise<void>): Promise<void> {
-        const change = lastSessionChange.then(changeSession);
-        lastSessionChange = change.catch(() => undefined);
-        return change;
-    }
 
     return {
         requestMicrophonePermission,

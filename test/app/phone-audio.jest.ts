@@ -1,11 +1,12 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { File } from 'expo-file-system';
-import { createPhoneAudio } from '~/modules/device/phone-audio';
+import { createPhoneAudio, PLAYBACK_IDLE_TIMEOUT_MS } from '~/modules/device/phone-audio';
 import { nativeAudio, resetNativeAudio } from '~/test/fakes/fake-expo-audio-module';
 
 jest.mock('expo-audio/build/AudioModule', () => jest.requireActual('~/test/fakes/fake-expo-audio-module'));
 jest.useFakeTimers();
 beforeEach(resetNativeAudio);
+afterEach(() => jest.clearAllTimers());
 
 const WAV = Uint8Array.of(82, 73, 70, 70);
 
@@ -111,6 +112,21 @@ test('rejects when the player reports an error', async () => {
     const { player, completion } = await setup().startPlayback();
     player.events.emit('playbackStatusUpdate', { didJustFinish: false, error: 'Cannot Open' });
     await expect(completion).rejects.toThrow('Cannot Open');
+});
+
+test('rejects when the system has paused the player', async () => {
+    const { player, completion } = await setup().startPlayback();
+    player.events.emit('playbackStatusUpdate', { playing: false });
+    jest.advanceTimersByTime(PLAYBACK_IDLE_TIMEOUT_MS);
+    await expect(completion).rejects.toThrow('no progress');
+});
+
+test('playback that makes progress does not time out', async () => {
+    const { player } = await setup().startPlayback();
+    await jest.advanceTimersByTimeAsync(PLAYBACK_IDLE_TIMEOUT_MS - 1);
+    player.events.emit('playbackStatusUpdate', { playing: true });
+    await jest.advanceTimersByTimeAsync(PLAYBACK_IDLE_TIMEOUT_MS - 1);
+    expect(player.isPlaying).toBe(true);
 });
 
 test("releaseAudioFocus deactivates the session, so that another app's audio resumes", async () => {
