@@ -10,8 +10,10 @@ import type { Language } from '~/modules/language';
 import type { Services } from '~/modules/services';
 import { createSpeaker, type Speaker } from '~/modules/speech/speaker';
 import { showToast } from '~/modules/toast';
+import { memoizeByReference } from '~/utils/memoize-by-reference';
 import { useBackgroundEffect } from './use-background-effect';
 import { useServices } from './use-services';
+import { useWakeLock } from './use-wake-lock';
 
 export interface SpeakOptions {
     /** For speech that the user did not ask for with a tap: there is no notice when the phone is offline or the server has no voices. */
@@ -31,20 +33,15 @@ export interface ActiveSpeech {
     stopSpeaking(): void;
 }
 
-/** All components share one instance, so one sound plays at a time. */
-const speakersByServices = new WeakMap<Services, Speaker>();
-
 async function loadSpeechRate(): Promise<number> {
     return (await loadSettings().catch(() => DEFAULT_SETTINGS)).speechRate;
 }
 
-export function getSpeaker(services: Services): Speaker {
-    const speaker =
-        speakersByServices.get(services) ??
-        createSpeaker({ audio: services.audio, service: services.translation, checkIsOnline, loadSpeechRate });
-    speakersByServices.set(services, speaker);
-    return speaker;
-}
+/** All components share one instance, so one sound plays at a time. */
+export const getSpeaker = memoizeByReference((services: Services): Speaker => {
+    const { translation: service, audio } = services;
+    return createSpeaker({ audio, service, checkIsOnline, loadSpeechRate });
+});
 
 /** The speech stops when the component unmounts, its screen loses focus or the app goes to the background. Both functions are stable. */
 export function useSpeaker(): SpeakerControls {
@@ -86,6 +83,7 @@ export function useSpeaker(): SpeakerControls {
         }, [stopSpeaking]),
     );
     useBackgroundEffect(stopSpeaking, isSpeaking);
+    useWakeLock(isSpeaking);
 
     return { speakText, stopSpeaking };
 }

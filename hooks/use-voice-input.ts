@@ -6,6 +6,7 @@ import { createVoiceInput, type VoiceInput } from '~/modules/speech/voice-input'
 import { useBackgroundEffect } from './use-background-effect';
 import { useServices } from './use-services';
 import { getSpeaker } from './use-speaker';
+import { useWakeLock } from './use-wake-lock';
 
 /** A recording is discarded when the component unmounts or its screen loses focus, and stopped when the app goes to the background. */
 export function useVoiceInput(): VoiceInput {
@@ -17,6 +18,7 @@ export function useVoiceInput(): VoiceInput {
     const isListening = useStore(voiceInput.store, state => state.status === 'listening');
 
     useBackgroundEffect(voiceInput.stopRecording, isListening);
+    useWakeLock(isListening);
     useFocusEffect(useCallback(() => voiceInput.cancelRecording, [voiceInput]));
     return voiceInput;
 }

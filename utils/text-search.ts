@@ -1,4 +1,5 @@
 import { foldText } from './fold-text';
+import { memoizeByReference } from './memoize-by-reference';
 
 /** A phone's keyboard types curly quotation marks where a translation has straight ones, so queries are split at both. */
 const TERM_SEPARATORS = /[\s'‘’"“”]+/;
@@ -20,17 +21,7 @@ export function getSearchTerms(query: string): string[] {
 
 /** Keeps the folded texts of each record for as long as the record exists. */
 export function createSearchIndex<T extends object>(getTexts: (record: T) => string[]): SearchIndex<T> {
-    const foldedTexts = new WeakMap<T, string>();
-
-    function getFoldedText(record: T): string {
-        let foldedText = foldedTexts.get(record);
-        if (foldedText === undefined) {
-            foldedText = getTexts(record).map(foldText).join('\n');
-            foldedTexts.set(record, foldedText);
-        }
-        return foldedText;
-    }
-
+    const getFoldedText = memoizeByReference((record: T) => getTexts(record).map(foldText).join('\n'));
     return {
         addRecords: records => records.forEach(getFoldedText),
         filterRecords: (records, terms) => records.filter(record => terms.every(term => getFoldedText(record).includes(term))),

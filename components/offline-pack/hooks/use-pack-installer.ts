@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useOfflinePack } from '~/hooks/use-offline-pack';
 import { useSettings } from '~/hooks/use-settings';
+import { useWakeLock } from '~/hooks/use-wake-lock';
 import type { PackManifest } from '~/modules/api/schemas/offline-pack';
 import type { PackInstaller, PackState } from '~/modules/offline-pack/pack-installer';
 import { showToast } from '~/modules/toast';
@@ -14,6 +15,7 @@ export function usePackInstaller(): PackInstallerView {
     const { changeSettings } = useSettings();
     const pack = useOfflinePack();
     const state = useStore(pack.store);
+    useWakeLock(state.progress !== undefined);
 
     async function installPack(manifest: PackManifest): Promise<void> {
         changeSettings({ hasOfferedPack: true });
