@@ -1,5 +1,6 @@
+import type { TranslateRequest, TranslateResponse } from './schemas/translate';
 import { hasErrorCode, ServiceError } from './service-error';
-import type { TranslationService } from './translation-service';
+import type { TranslateOptions, TranslationService } from './translation-service';
 
 /** How long a translation waits for a health check, after the backend has failed to answer. */
 export const HEALTH_CHECK_WAIT_MS = 1000;
@@ -8,8 +9,11 @@ function isUnanswered(error: unknown): boolean {
     return hasErrorCode(error, 'timeout', 'network');
 }
 
-/** Returns `service.translate` with one retry that skips the LLM, and with a circuit breaker for a backend that does not answer. */
-export function createOnlineTranslator(service: TranslationService): TranslationService['translate'] {
+/**
+ * Returns `service.translate` with one retry that skips the LLM, and with a circuit breaker for a backend that does not answer. A timeout
+ * is not retried while `isPackInstalled`, because the pack answers sooner than a second timeout.
+ */
+export function createOnlineTranslator(service: TranslationService, isPackInstalled: () => boolean): TranslationService['translate'] {
     let isCircuitOpen = false;
 
     /** A health check that outlasts the wait keeps running, so a backend that answers slowly still closes the circuit. */
@@ -27,18 +31,16 @@ export function createOnlineTranslator(service: TranslationService): Translation
         });
     }
 
-    const translateWithRetry: TranslationService['translate'] = async (request, options) => {
+    async function sendAttempt(request: TranslateRequest, options?: TranslateOptions): Promise<TranslateResponse> {
         try {
-            return await service.translate(request, options);
+            const response = await service.translate(request, options);
+            isCircuitOpen = false;
+            return response;
         } catch (error) {
-            if (hasErrorCode(error, 'cancelled', 'preparing')) {
-                throw error;
-            }
-            // Set before the retry, which the next keystroke may cancel.
-            isCircuitOpen = isUnanswered(error);
-            return service.translate({ ...request, skipLlm: true }, options);
+            isCircuitOpen ||= isUnanswered(error);
+            throw error;
         }
-    };
+    }
 
     return async (request, options) => {
         if (isCircuitOpen) {
@@ -47,8 +49,13 @@ export function createOnlineTranslator(service: TranslationService): Translation
         if (isCircuitOpen) {
             throw new ServiceError('network', `The backend did not answer a health check within ${HEALTH_CHECK_WAIT_MS} ms`);
         }
-        const response = await translateWithRetry(request, options);
-        isCircuitOpen = false;
-        return response;
+        try {
+            return await sendAttempt(request, options);
+        } catch (error) {
+            if (hasErrorCode(error, 'cancelled', 'preparing') || (hasErrorCode(error, 'timeout') && isPackInstalled())) {
+                throw error;
+            }
+            return sendAttempt({ ...request, skipLlm: true }, options);
+        }
     };
 }

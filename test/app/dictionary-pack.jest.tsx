@@ -13,7 +13,11 @@ const mockPack = {
     lookupWord: async word => (word === 'bicycle' ? buildBicycleEntry('fiets') : undefined),
     suggestWords: async () => [],
 };
-jest.mock('~/hooks/use-offline-pack', () => ({ useOfflinePack: () => mockPack, useIsPackInstalled: () => true }));
+jest.mock('~/hooks/use-offline-pack', () => ({
+    getOfflinePack: () => mockPack,
+    useOfflinePack: () => mockPack,
+    useIsPackInstalled: () => true,
+}));
 
 test.each(['fail', 'hang'] as const)('a request that would %s uses the pack', async behavior => {
     const services = createFakeServices();

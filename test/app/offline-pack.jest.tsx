@@ -3,9 +3,11 @@ import '~/test/support/expo-crypto-mock';
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { PREPARING_POLL_INTERVAL_MS } from '~/components/offline-pack/hooks/use-pack-availability';
+import { IDLE_TIMEOUT_MS } from '~/modules/api/send-request';
 import { ServiceError } from '~/modules/api/service-error';
 import { advanceTime, createFakeServices, renderApp, setOnline, type FakeServices } from '~/test/support/render-app';
 import { buildTestPack, type TestPack } from '~/test/support/test-pack';
+import { enterText } from '~/test/support/translate-screen';
 
 const FULL_PACK = buildTestPack({ 'models/weights.bin': new Uint8Array(2_500_000) }, { entries: 123_456, chunkBytes: 1000 });
 const NEWER_PACK = buildTestPack({ 'models/weights.bin': 'newer' });
@@ -183,6 +185,18 @@ describe('an installed pack', () => {
 
         expect(screen.getByText('Ready for offline use')).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: /^(Update|Get)/ })).toBeNull();
+    });
+
+    test('answers after the first timeout of a backend that hangs', async () => {
+        await openSettingsWithPack(FULL_PACK);
+        await pressButton('Back');
+        await enterText('Thank you.');
+        services.translation.behaviors.translate = 'hang';
+
+        await pressButton('Translate');
+        await advanceTime(IDLE_TIMEOUT_MS);
+
+        expect(screen.getByText(/^Translated on/)).toBeOnTheScreen();
     });
 
     test('is deleted after a confirmation', async () => {

@@ -8,9 +8,9 @@ const REQUEST = { text: 'house', source: 'en', target: 'nl' } as const;
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function setup() {
+function setup({ isPackInstalled = false } = {}) {
     const service = createFakeTranslationService();
-    return { service, translateSpy: vi.spyOn(service, 'translate'), translate: createOnlineTranslator(service) };
+    return { service, translateSpy: vi.spyOn(service, 'translate'), translate: createOnlineTranslator(service, () => isPackInstalled) };
 }
 
 async function setupAfterTimeout() {
@@ -43,6 +43,33 @@ test.each(['cancelled', 'preparing'])('does not retry after %s', async code => {
 
     await expect(translate(REQUEST)).rejects.toMatchObject({ code });
     expect(translateSpy).toHaveBeenCalledTimes(1);
+});
+
+test('with the pack, does not retry after a timeout', async () => {
+    const { translate, translateSpy } = setup({ isPackInstalled: true });
+    translateSpy.mockRejectedValueOnce(new ServiceError('timeout', ''));
+
+    await expect(translate(REQUEST)).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test('with the pack, retries after a broken connection', async () => {
+    const { translate, translateSpy } = setup({ isPackInstalled: true });
+    translateSpy.mockRejectedValueOnce(new ServiceError('network', ''));
+
+    expect(await translate(REQUEST)).toMatchObject({ result: 'huis' });
+});
+
+test('a retry that times out opens the circuit', async () => {
+    const { service, translate, translateSpy } = setup();
+    service.behaviors.checkHealth = 'hang';
+    translateSpy.mockRejectedValueOnce(new ServiceError('internal', '', 500)).mockRejectedValueOnce(new ServiceError('timeout', ''));
+    await translate(REQUEST).catch(() => undefined);
+    translateSpy.mockClear();
+
+    translate(REQUEST).catch(() => undefined);
+    await vi.advanceTimersByTimeAsync(HEALTH_CHECK_WAIT_MS);
+
+    expect(translateSpy).not.toHaveBeenCalled();
 });
 
 test('after a timeout, the next request waits only for the health check', async () => {
