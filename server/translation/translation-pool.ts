@@ -35,11 +35,17 @@ type TaskOptions = Omit<TranslationTask, 'inputs'>;
 const MAX_LOAD = 20_000;
 /** A worker with a higher load takes no priority tasks, which would otherwise starve its queue. */
 const MAX_LOAD_FOR_PRIORITY = 10_000;
+/** The fixed cost of a sentence, in characters: its encoder run and its end token. */
+const SENTENCE_OVERHEAD = 20;
 const WARM_UP_TEXTS = { en: 'The ferry crosses the river 12 times a day.', nl: 'De pont steekt de rivier 12 keer per dag over.' };
+
+function getEffectiveLength({ input }: PendingSentence): number {
+    return input.text.length + SENTENCE_OVERHEAD;
+}
 
 async function runTask(worker: Worker, sentences: PendingSentence[], options: TaskOptions): Promise<void> {
     const inputs = sentences.map(sentence => sentence.input);
-    const cost = estimateBatchCost(inputs.map(input => input.text.length));
+    const cost = estimateBatchCost(sentences.map(getEffectiveLength));
     worker.load += cost;
     try {
         const translations = await worker.thread.run({ ...options, inputs });
@@ -59,7 +65,7 @@ function dispatchFirstSentence(workers: Worker[], sentence: PendingSentence, opt
 
 function dispatchSentences(workers: Worker[], sentences: PendingSentence[], options: TaskOptions): void {
     const assignments = assignSentences(
-        sentences.map(sentence => sentence.input.text.length),
+        sentences.map(getEffectiveLength),
         workers.map(worker => worker.load),
     );
     assignments.forEach((sentenceIndices, workerIndex) => {

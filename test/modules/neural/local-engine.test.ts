@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { computeChrf } from '~/bench/chrf';
 import { readFlores } from '~/bench/corpora';
 import { createLocalEngine } from '~/modules/translator/neural/local-engine';
@@ -93,7 +93,10 @@ describeRequiring([NEEDS_RESOURCES], 'local engine', () => {
 
 describeRequiring([NEEDS_RESOURCES, NEEDS_EVALUATION_DATA], 'local engine on FLORES dev', () => {
     const SENTENCE_COUNT = 60;
-    const sentences = readFlores(EVALUATION_DIRECTORY).en.slice(0, SENTENCE_COUNT);
+    let sentences;
+    beforeAll(() => {
+        sentences = readFlores(EVALUATION_DIRECTORY).en.slice(0, SENTENCE_COUNT);
+    });
 
     test('translates a sentence identically alone and in a batch', async () => {
         const [batched, single] = [await setup(), await setup()];
