@@ -8,11 +8,9 @@ import { Screen } from '~/components/layout/screen';
 import { Section } from '~/components/settings/section';
 import { Icon } from '~/components/ui/icon';
 import { ListRow } from '~/components/ui/list-row';
-import { Text } from '~/components/ui/text';
+import { NO_BREAK_SPACE, Text } from '~/components/ui/text';
 import { showToast } from '~/modules/toast';
 import { DATA_CREDITS, MODEL_CREDITS, type Credit } from './credits';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 const PRIVACY_TOPICS = [
     { name: 'text', icon: 'text-outline' },

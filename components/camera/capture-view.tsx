@@ -72,7 +72,7 @@ export function CaptureView({ isFocused }: { isFocused: boolean }): ReactNode {
                         />
                     </>
                 )}
-                <View className="mt-2 w-full max-w-80 flex-row items-center justify-between gap-3 px-2">
+                <View className="mt-2 w-full max-w-80 flex-row items-center justify-between gap-3">
                     {access.status === 'denied' ? (
                         <Button
                             icon="images-outline"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '~/components/ui/button';
+import { MAX_CONTROL_FONT_SCALE } from '~/components/ui/text';
 import type { ImageJob } from '~/modules/image-jobs/image-job';
 import { isUnfinished } from '~/modules/image-jobs/job-queue';
 
@@ -9,7 +10,7 @@ export function PendingJobsButton({ jobs, onPress }: { jobs: readonly ImageJob[]
     const { t } = useTranslation('camera');
     const pendingCount = jobs.filter(isUnfinished).length;
     const failedCount = jobs.filter(job => job.status === 'failed').length;
-    const props = { variant: 'plain', size: 'sm', onPress } as const;
+    const props = { variant: 'plain', size: 'sm', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE, onPress } as const;
 
     if (pendingCount > 0) {
         return <Button icon="time-outline" label={t('photos.pending', { count: pendingCount })} {...props} />;

@@ -5,9 +5,8 @@ import { SpeakButton } from '~/components/speech/speak-button';
 import { Text } from '~/components/ui/text';
 import type { DictionaryEntry } from '~/modules/api/schemas/dictionary';
 import { getDirection } from '~/modules/language';
-import { getDisplaySize } from './display-size';
+import { DisplayWord } from './display-word';
 import { formatForms } from './format-forms';
-import { WordWithArticle } from './word-with-article';
 
 export function EntryHeading({ entry }: { entry: DictionaryEntry }): ReactNode {
     const { t } = useTranslation();
@@ -17,23 +16,19 @@ export function EntryHeading({ entry }: { entry: DictionaryEntry }): ReactNode {
     const forms = formatForms(entry.forms);
 
     return (
-        <View className="pb-1 pl-2">
-            <View className="flex-row items-center gap-2 pr-3.5">
-                <WordWithArticle
-                    role="heading"
-                    word={headword}
-                    article={article}
-                    size={getDisplaySize(headword)}
-                    className="min-w-0 flex-1"
-                />
+        <View className="pb-1 pl-2 pr-3.5">
+            <DisplayWord role="heading" word={headword} article={article} />
+            <View className="flex-row items-center gap-2">
+                <View className="flex-1">
+                    <Text tone="muted">{[ipa, t(`direction.${getDirection(lang)}`)].filter(Boolean).join(' · ')}</Text>
+                    {forms.length > 0 && (
+                        <Text size="sm" tone="muted">
+                            {forms.join(' · ')}
+                        </Text>
+                    )}
+                </View>
                 <SpeakButton text={headword} lang={lang} variant="card" />
             </View>
-            <Text tone="muted">{[ipa, t(`direction.${getDirection(lang)}`)].filter(Boolean).join(' · ')}</Text>
-            {forms.length > 0 && (
-                <Text size="sm" tone="muted">
-                    {forms.join(' · ')}
-                </Text>
-            )}
         </View>
     );
 }

@@ -3,19 +3,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '~/components/ui/card';
-import { EmptyState } from '~/components/ui/empty-state';
+import { EmptyState, type EmptyStateProps } from '~/components/ui/empty-state';
 import { Skeleton } from '~/components/ui/skeleton';
 import { useIsOnline } from '~/hooks/use-connectivity';
 import { useDictionaryEntry } from '~/hooks/use-dictionary-entry';
 import { useIsPackInstalled } from '~/hooks/use-offline-pack';
 import { getOtherLanguage, type Language } from '~/modules/language';
-import { getDisplaySize } from './display-size';
+import { DisplayWord } from './display-word';
 import { EntryView } from './entry-view';
-import { WordWithArticle } from './word-with-article';
 
 interface LookupResultProps {
     word: string;
     lang: Language;
+}
+
+function NoEntryCard(props: EmptyStateProps): ReactNode {
+    return (
+        <View className="mx-3.5 mb-4 flex-1 overflow-hidden rounded-card bg-card">
+            <EmptyState {...props} />
+        </View>
+    );
 }
 
 /** The entry for `word`, or the reason why there is none. */
@@ -36,7 +43,7 @@ export function LookupResult({ word, lang }: LookupResultProps): ReactNode {
     if (isLoading) {
         return (
             <View className="gap-3 px-3.5">
-                <WordWithArticle word={word} size={getDisplaySize(word)} className="px-2 pb-12 pt-0.5" />
+                <DisplayWord word={word} className="px-2 pb-12" />
                 <Card>
                     <Skeleton lineCount={4} />
                 </Card>
@@ -48,12 +55,12 @@ export function LookupResult({ word, lang }: LookupResultProps): ReactNode {
     }
     if (isUnknownWord || (!isOnline && isPackInstalled)) {
         const action = { label: t(`tryLanguage.${otherLanguage}`), onPress: switchLanguage };
-        return <EmptyState icon="search-outline" title={t('missing.title', { word })} message={t('missing.message')} action={action} />;
+        return <NoEntryCard icon="search-outline" title={t('missing.title', { word })} message={t('missing.message')} action={action} />;
     }
     if (!isOnline) {
         const action = { label: t('offline.action'), onPress: () => router.navigate('/settings') };
-        return <EmptyState icon="cloud-offline-outline" title={t('offline.title')} message={t('offline.message')} action={action} />;
+        return <NoEntryCard icon="cloud-offline-outline" title={t('offline.title')} message={t('offline.message')} action={action} />;
     }
     const action = { label: t('common:retry'), onPress: retryLookup };
-    return <EmptyState isError icon="alert-circle-outline" title={t('failed.title')} message={t('failed.message')} action={action} />;
+    return <NoEntryCard isError icon="alert-circle-outline" title={t('failed.title')} message={t('failed.message')} action={action} />;
 }

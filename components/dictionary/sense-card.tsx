@@ -30,11 +30,19 @@ export function SenseCard({ entry, sense, isFavorite }: SenseCardProps): ReactNo
         headwordArticle && formatWithArticle({ word: entry.headword, article: headwordArticle }),
         ...formatForms(sense.forms),
     ].filter(Boolean);
+    // A phrase wraps beside the buttons. A long single word cannot wrap, so it moves them to the next line.
+    const isPhrase = translation.includes(' ');
 
     return (
         <Card role="listitem">
             <View className="flex-row flex-wrap items-center justify-end">
-                <WordWithArticle selectable word={translation} article={article} size="2xl" className="shrink grow" />
+                <WordWithArticle
+                    selectable
+                    word={translation}
+                    article={article}
+                    size="2xl"
+                    className={isPhrase ? 'flex-1' : 'shrink grow'}
+                />
                 <View className="-my-1 -mr-1 flex-row">
                     <SpeakButton text={formatWithArticle({ word: translation, article })} lang={getOtherLanguage(entry.lang)} />
                     <IconButton

@@ -44,7 +44,7 @@ export function WordAlternatives({ word, lang }: WordAlternativesProps): ReactNo
                     {selectAlternatives(entry.senses).map((sense, index) => (
                         <Fragment key={sense.id}>
                             {index > 0 && ', '}
-                            <WordWithArticle word={sense.translation} article={sense.article} weight="medium" />
+                            <WordWithArticle isInline word={sense.translation} article={sense.article} weight="medium" />
                         </Fragment>
                     ))}
                 </Text>

@@ -21,7 +21,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, cardStatus, onE
     return (
         <SwipeableRow label={label} onPress={() => onEdit(favorite)} onDelete={() => deleteFavoriteWithUndo(favorite)}>
             <View className="flex-row items-center gap-2">
-                <WordWithArticle word={source.word} article={source.article} size="lg" numberOfLines={2} className="w-0 grow" />
+                <WordWithArticle word={source.word} article={source.article} size="lg" numberOfLines={3} className="w-0 grow" />
                 <Icon name="create-outline" size={18} color="muted" />
             </View>
             <Text tone="muted" numberOfLines={2} className="mb-1">

@@ -8,7 +8,7 @@ import type { AlertDialogProps } from '~/components/ui/alert-dialog';
 import { BottomSheet } from '~/components/ui/bottom-sheet';
 import { Button } from '~/components/ui/button';
 import { IconButton } from '~/components/ui/icon-button';
-import { Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 import { TextField } from '~/components/ui/text-field';
 import { updateFavoriteNote } from '~/db/repositories/favorites.repository';
 import { ignoreWriteError } from '~/db/storage-error';
@@ -66,10 +66,17 @@ export function FavoriteSheet({ favorite, onClose }: FavoriteSheetProps): ReactN
                         label={t('common:delete')}
                         variant="neutral"
                         tone="destructive"
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                         className="shrink grow"
                         onPress={deleteAndClose}
                     />
-                    <Button label={t('common:save')} disabled={isTooLong} className="shrink grow" onPress={saveNote} />
+                    <Button
+                        label={t('common:save')}
+                        disabled={isTooLong}
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                        className="shrink grow"
+                        onPress={saveNote}
+                    />
                 </View>
             }>
             <View className="flex-row items-center gap-2">

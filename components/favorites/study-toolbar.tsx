@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '~/components/ui/button';
-import { Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 
 interface StudyToolbarProps {
     wordCount: number;
@@ -21,14 +21,20 @@ export function StudyToolbar({ wordCount, dueCount }: StudyToolbarProps): ReactN
     return (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-gutter pb-4">
             <View className="shrink">
-                <Text size="2xl" weight="semibold">
+                <Text size="2xl" weight="semibold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                     {t('dueCount', { count: dueCount })}
                 </Text>
-                <Text size="sm" tone="muted">
+                <Text size="sm" tone="muted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                     {t('wordCount', { count: wordCount })}
                 </Text>
             </View>
-            <Button label={t('study')} icon="albums-outline" disabled={wordCount === 0} onPress={() => router.navigate('/study')} />
+            <Button
+                label={t('study')}
+                icon="albums-outline"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                disabled={wordCount === 0}
+                onPress={() => router.navigate('/study')}
+            />
         </View>
     );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '~/components/ui/icon';
-import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
+import { Text } from '~/components/ui/text';
+import { useIsLargeText } from '~/components/ui/use-font-scale';
 
 interface PackHeadingProps {
     icon: IconName;
@@ -10,11 +11,12 @@ interface PackHeadingProps {
 }
 
 export function PackHeading({ icon, title, subtitle }: PackHeadingProps): ReactNode {
+    const isLargeText = useIsLargeText();
     return (
         <View className="flex-row items-center gap-3">
-            <Icon name={icon} size={32} color="primary" />
+            {!isLargeText && <Icon name={icon} size={32} color="primary" />}
             <View className="flex-1">
-                <Text role="heading" size="lg" weight="semibold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                <Text role="heading" size="lg" weight="semibold">
                     {title}
                 </Text>
                 <Text size="sm" tone="muted">

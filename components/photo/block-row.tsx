@@ -6,7 +6,7 @@ import { SpeakButton } from '~/components/speech/speak-button';
 import { Button } from '~/components/ui/button';
 import { CopyButton } from '~/components/ui/copy-button';
 import { SpringPressable } from '~/components/ui/spring-pressable';
-import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, NO_BREAK_SPACE, Text } from '~/components/ui/text';
 import type { JobBlock } from '~/modules/image-jobs/image-job';
 import type { Language } from '~/modules/language';
 
@@ -22,6 +22,11 @@ interface BlockRowProps extends Pick<ViewProps, 'onLayout'> {
     onCorrect: () => void;
 }
 
+/** Prevents a line break between a currency symbol and its amount. */
+function joinPrices(text: string): string {
+    return text.replace(/([€£$]) (?=\d)/g, `$1${NO_BREAK_SPACE}`);
+}
+
 export function BlockRow({
     block: { text, translation },
     sourceLang,
@@ -34,12 +39,12 @@ export function BlockRow({
     const { t } = useTranslation('camera');
     const isProminent = text.length <= MAX_PROMINENT_LENGTH;
     return (
-        <View onLayout={onLayout} className={classNames('rounded-[20px]', isSelected ? 'bg-accent' : 'bg-card')}>
+        <View onLayout={onLayout} className={classNames('-mx-2.5 rounded-[20px]', isSelected ? 'bg-accent' : 'bg-card')}>
             <SpringPressable
                 aria-expanded={isSelected}
                 pressedScale={0.99}
                 onPress={onPress}
-                className="flex-row items-start gap-3 px-3.5 py-2.5">
+                className="flex-row items-start gap-3 px-3 py-2.5">
                 {number !== undefined && (
                     <View
                         className={classNames(
@@ -58,14 +63,14 @@ export function BlockRow({
                 <View className="flex-1">
                     {translation !== null && (
                         <Text size={isProminent && number === undefined ? '2xl' : 'lg'} weight={isProminent ? 'semibold' : 'regular'}>
-                            {translation}
+                            {joinPrices(translation)}
                         </Text>
                     )}
-                    <Text tone="muted">{text}</Text>
+                    <Text tone="muted">{joinPrices(text)}</Text>
                 </View>
             </SpringPressable>
             {isSelected && (
-                <View className="flex-row items-center pb-2 pl-3.5 pr-2.5">
+                <View className="flex-row items-center pb-2 pl-3 pr-2">
                     <View className="flex-1 items-start">
                         <Button
                             label={t('correct.shortAction')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '~/components/ui/button';
 import { SpringPressable } from '~/components/ui/spring-pressable';
-import { Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 import type { ImageJob } from '~/modules/image-jobs/image-job';
 import { PageThumbnail } from './page-image';
 import { PageSheet } from './page-sheet';
@@ -34,6 +34,7 @@ export function PageStrip({ job }: { job: ImageJob }): ReactNode {
                 icon="add"
                 variant="card"
                 size="md"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 className="max-w-[66%]"
                 onPress={() => router.push({ pathname: '/camera', params: { jobId: job.id } })}
             />

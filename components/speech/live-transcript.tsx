@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE, Text } from '~/components/ui/text';
+import { ScrollView } from 'react-native';
+import { Text } from '~/components/ui/text';
+import { useFontScale } from '~/components/ui/use-font-scale';
 import type { Language } from '~/modules/language';
 
 /** Five lines at a font scale of 1. */
@@ -14,14 +15,14 @@ interface LiveTranscriptProps {
 
 /** The transcript at a fixed height, so that the sheet does not move while the user speaks. It follows the end of a long one. */
 export function LiveTranscript({ transcript, lang, placeholder }: LiveTranscriptProps): ReactNode {
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const scrollView = useRef<ScrollView>(null);
     return (
         <ScrollView
             ref={scrollView}
             nestedScrollEnabled
             tabIndex={0}
-            style={{ height: HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }}
+            style={{ height: HEIGHT * fontScale }}
             onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}>
             <Text size="2xl" tone={transcript ? 'default' : 'muted'} accessibilityLanguage={transcript ? lang : undefined}>
                 {transcript || placeholder}

@@ -2,8 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getDisplaySize } from '~/components/dictionary/display-size';
-import { WordWithArticle } from '~/components/dictionary/word-with-article';
+import { DisplayWord } from '~/components/dictionary/display-word';
 import { SpeakButton } from '~/components/speech/speak-button';
 import { Text } from '~/components/ui/text';
 import { useAnnouncement } from '~/hooks/use-announcement';
@@ -31,9 +30,7 @@ export function Flashcard({ favorite, frontLanguage }: FlashcardProps): ReactNod
     return (
         <View className="min-h-72 grow">
             <CardFace isVisible={!isFlipped} hiddenDegrees={180} onPress={flipCard}>
-                <Text size={getDisplaySize(front.word)} weight="semibold" className="text-center">
-                    {front.word}
-                </Text>
+                <DisplayWord word={front.word} className="text-center" />
                 <Text size="sm" tone="muted" className="text-center">
                     {t('flipHint')}
                 </Text>
@@ -46,7 +43,7 @@ export function Flashcard({ favorite, frontLanguage }: FlashcardProps): ReactNod
                 <Text size="lg" tone="muted" className="text-center">
                     {formatWithArticle(front)}
                 </Text>
-                <WordWithArticle word={back.word} article={back.article} size={getDisplaySize(back.word)} className="text-center" />
+                <DisplayWord word={back.word} article={back.article} className="text-center" />
                 {favorite.example && (
                     <View className="mt-2">
                         <Text className="text-center">{back.example}</Text>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SpringPressable } from '~/components/ui/spring-pressable';
-import { Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 import { getNextIntervalDays, GRADES, type CardState, type Grade } from '~/modules/flashcards/leitner';
 
 const GRADE_STYLES = {
@@ -38,10 +38,10 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactNode {
                         onPress={() => pressGrade(grade)}
                         containerClassName="grow"
                         className={classNames('min-w-[88px] items-center rounded-[32px] px-2 py-2', surface)}>
-                        <Text size="lg" weight="semibold" tone={tone}>
+                        <Text size="lg" weight="semibold" tone={tone} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                             {t(`grade.${grade}`)}
                         </Text>
-                        <Text size="sm" tone={tone} className="-mt-0.5">
+                        <Text size="sm" tone={tone} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="-mt-0.5">
                             {interval}
                         </Text>
                     </SpringPressable>

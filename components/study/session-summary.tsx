@@ -5,7 +5,7 @@ import { navigateBack } from '~/components/layout/navigate-back';
 import { Button } from '~/components/ui/button';
 import { Card } from '~/components/ui/card';
 import { Icon } from '~/components/ui/icon';
-import { Text, type Tone } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text, type Tone } from '~/components/ui/text';
 import { useAnnouncement } from '~/hooks/use-announcement';
 import { GRADES, type Grade } from '~/modules/flashcards/leitner';
 
@@ -44,10 +44,16 @@ export function SessionSummary({ grades, dueCount, onContinue }: SessionSummaryP
                                 role="group"
                                 aria-label={`${t(`grade.${grade}`)}: ${count}`}
                                 className="min-w-[76px] grow items-center rounded-[18px] bg-fill px-2 py-3">
-                                <Text size="display" weight="semibold" tone={GRADE_TONES[grade]}>
+                                <Text
+                                    size="display"
+                                    weight="semibold"
+                                    tone={GRADE_TONES[grade]}
+                                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                                     {count}
                                 </Text>
-                                <Text size="sm">{t(`grade.${grade}`)}</Text>
+                                <Text size="sm" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                                    {t(`grade.${grade}`)}
+                                </Text>
                             </View>
                         );
                     })}

@@ -8,7 +8,7 @@ import { CollectionPlaceholder } from '~/components/record-list/collection-place
 import { EmptyState } from '~/components/ui/empty-state';
 import { ProgressBar } from '~/components/ui/progress-bar';
 import { SegmentedControl } from '~/components/ui/segmented-control';
-import { Text } from '~/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '~/components/ui/text';
 import { favoritesCollection } from '~/db/repositories/favorites.repository';
 import { useCollection } from '~/hooks/use-collection';
 import { useCurrentTime } from '~/hooks/use-current-time';
@@ -70,7 +70,7 @@ function StudySession({ favorites }: { favorites: readonly Favorite[] }): ReactN
             title={t('title')}
             header={progressBar}
             headerRight={
-                <Text tone="muted" className="pr-3">
+                <Text tone="muted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="pr-3">
                     {t('position', { position: grades.length + 1, total: cards.length })}
                 </Text>
             }>

@@ -1,3 +1,4 @@
+import classNames from 'classnames';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +14,14 @@ const SHORTCUTS = [
     { name: 'history', icon: 'time-outline' },
 ] as const;
 
-/** The row scrolls when large text makes it wider than the screen. */
+/** The width that the Dutch labels need at the default text size. */
+const MIN_ROW_WIDTH = 320;
+
+/** The labels scale only as far as all four fit. The row scrolls if a wide system font still overflows it. */
 export function Shortcuts(): ReactNode {
     const { t } = useTranslation('translate');
-    const { fontScale } = useWindowDimensions();
+    const { width, fontScale } = useWindowDimensions();
+    const maxLabelScale = Math.min(Math.max(width / MIN_ROW_WIDTH, 1), MAX_CONTROL_FONT_SCALE);
     return (
         <ScrollView
             horizontal
@@ -29,10 +34,10 @@ export function Shortcuts(): ReactNode {
                     aria-label={t(`shortcut.${name}`)}
                     pressedScale={0.9}
                     onPress={() => router.navigate(`/${name}`)}
-                    containerClassName={fontScale > 1 ? 'grow px-1.5' : 'grow px-0.5'}
-                    className="items-center gap-0.5 min-[370px]:min-w-[86px]">
+                    containerClassName="grow px-0.5"
+                    className={classNames('items-center gap-0.5', fontScale <= 1 && 'min-[370px]:min-w-[86px]')}>
                     <Icon name={icon} size={34} />
-                    <Text size="sm" weight="medium" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                    <Text size="sm" weight="medium" maxFontSizeMultiplier={maxLabelScale}>
                         {t(`shortcut.${name}`)}
                     </Text>
                 </SpringPressable>

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TextInput } from '~/components/ui/text-input';
+import { useFontScale } from '~/components/ui/use-font-scale';
 import type { Language } from '~/modules/language';
 import { useIsTallWindow } from './hooks/use-is-tall-window';
 import { isLongText } from './text-length';
 
-/** Five lines. Beyond them the input scrolls, so the result stays in view. */
-const MAX_HEIGHT = { shortText: 148, longText: 138 };
+/** At the default text size. Beyond these lines the input scrolls, so the result stays in view. */
+const MAX_LINE_COUNT = 5;
+const LINE_HEIGHT = { shortText: 28, longText: 26 };
+const VERTICAL_PADDING = 8;
 const EXPANDED_WINDOW_FRACTION = 0.42;
 
 interface SourceInputProps {
@@ -27,7 +30,9 @@ export function SourceInput({ text, language, isExpanded, autoFocus, onChangeTex
     const isKeyboardVisible = useKeyboardState(state => state.isVisible);
     const isTallWindow = useIsTallWindow();
     const isLong = isLongText(text);
-    const compactHeight = isLong ? MAX_HEIGHT.longText : MAX_HEIGHT.shortText;
+    const fontScale = useFontScale();
+    const lineHeight = (isLong ? LINE_HEIGHT.longText : LINE_HEIGHT.shortText) * fontScale;
+    const compactHeight = Math.round(MAX_LINE_COUNT / fontScale) * lineHeight + VERTICAL_PADDING;
 
     return (
         <TextInput

@@ -6,7 +6,7 @@ import { AlertDialogLayer, type AlertDialogProps } from './alert-dialog';
 import { IconButton } from './icon-button';
 import { Overlay, OverlayLayer } from './overlay';
 import { SlideIn } from './slide-in';
-import { Text } from './text';
+import { MAX_CONTROL_FONT_SCALE, Text } from './text';
 
 interface BottomSheetProps {
     title: string;
@@ -29,7 +29,12 @@ export function BottomSheet({ title, onClose, children, footer, dialog }: Bottom
                 <SlideIn distance={240}>
                     <View className="shrink rounded-t-card bg-card" style={{ paddingBottom: insets.bottom }}>
                         <View className="flex-row items-center gap-2 pb-2 pl-gutter pr-3.5 pt-3.5">
-                            <Text role="heading" size="xl" weight="semibold" className="flex-1">
+                            <Text
+                                role="heading"
+                                size="xl"
+                                weight="semibold"
+                                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                                className="flex-1">
                                 {title}
                             </Text>
                             <IconButton icon="close" label={t('close')} onPress={onClose} />

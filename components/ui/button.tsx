@@ -36,6 +36,7 @@ export interface ButtonProps extends Omit<SpringPressableProps, 'children' | 'co
     /** Overrides the text color of `variant`. */
     tone?: Tone;
     isLoading?: boolean;
+    maxFontSizeMultiplier?: number;
     /** Flex, margin and alignment in the parent. */
     className?: string;
 }
@@ -48,6 +49,7 @@ export function Button({
     size = 'lg',
     tone = VARIANTS[variant].tone,
     isLoading = false,
+    maxFontSizeMultiplier = size === 'xl' ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE,
     disabled,
     className,
     ...props
@@ -68,7 +70,7 @@ export function Button({
                 size={textSize}
                 weight={variant === 'plain' ? 'medium' : 'semibold'}
                 tone={tone}
-                maxFontSizeMultiplier={size === 'xl' ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
                 className="shrink text-center">
                 {label}
             </Text>

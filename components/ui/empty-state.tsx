@@ -18,7 +18,7 @@ export interface EmptyStateProps {
 /** An empty, offline or error state. It fills its parent, and scrolls when large text does not fit. */
 export function EmptyState({ icon, title, message, isError = false, action, children }: EmptyStateProps): ReactNode {
     return (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow items-center justify-center px-8 py-8">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow items-center justify-center px-6 py-4">
             <View
                 className={classNames(
                     'mb-4 h-[72px] w-[72px] items-center justify-center rounded-card',

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 export function FloatingBar({ children }: PropsWithChildren): ReactNode {
     return (
         <View
-            className="flex-row items-center gap-2 rounded-[32px] border-hairline border-separator bg-card p-2"
+            className="flex-row items-center gap-2 rounded-[32px] border border-separator bg-card p-2"
             style={{ boxShadow: '0 4px 20px rgba(0, 0, 0, 0.1)' }}>
             {children}
         </View>

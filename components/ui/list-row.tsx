@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { SpringPressable, type SpringPressableProps } from './spring-pressable';
 import { Text } from './text';
+import { useIsLargeText } from './use-font-scale';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-3';
 
@@ -17,9 +18,11 @@ export interface ListRowProps extends Omit<SpringPressableProps, 'children' | 'c
 
 export function ListRow({ title, subtitle, icon, isDestructive = false, trailing, ...props }: ListRowProps): ReactNode {
     const hasChevron = trailing === undefined && props.onPress !== undefined;
+    // Large text needs the width of the icon.
+    const isLargeText = useIsLargeText();
     const content = (
         <>
-            {icon && <Icon name={icon} size={22} color={isDestructive ? 'destructive-text' : 'foreground'} />}
+            {icon && !isLargeText && <Icon name={icon} size={22} color={isDestructive ? 'destructive-text' : 'foreground'} />}
             <View className="flex-1">
                 <Text size="lg" tone={isDestructive ? 'destructive' : 'default'}>
                     {title}

@@ -6,6 +6,8 @@ export const MAX_FONT_SCALE = 2;
 /** The limit for titles and labels in a bar, which cannot wrap. */
 export const MAX_CONTROL_FONT_SCALE = 1.4;
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 const SIZE_CLASSES = { sm: 'text-sm', base: 'text-base', lg: 'text-lg', xl: 'text-xl', '2xl': 'text-2xl', display: 'text-display' };
 const WEIGHT_CLASSES = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
 const TONE_CLASSES = {

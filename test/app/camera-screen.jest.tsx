@@ -71,7 +71,7 @@ test('a camera that does not start can be tried again', async () => {
 
 test('the torch switch reaches the camera', async () => {
     const { pressControl } = await openCamera();
-    await pressControl('Torch', 'switch');
+    await pressControl('Flashlight', 'switch');
     expect(screen.getByTestId('camera-preview').props.enableTorch).toBe(true);
 });
 

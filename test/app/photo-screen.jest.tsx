@@ -40,6 +40,11 @@ describe('Image mode', () => {
         expect(screen.getByRole('button', { name: /\[en\] Uitgang/, expanded: true })).toBeTruthy();
     });
 
+    test('a price does not break after its currency symbol', async () => {
+        await openPhoto('Soep € 6,25');
+        expect(screen.getByText('[en] Soep €\u00a06,25', { normalizer: text => text })).toBeTruthy();
+    });
+
     test('corrected text is translated again', async () => {
         const { pressControl } = await openPhoto('lngang');
         await pressControl('Correct text');

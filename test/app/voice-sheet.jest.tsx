@@ -77,7 +77,7 @@ test('explains a denied permission and links to the settings', async () => {
     const { openSheet, audio } = await setup();
     audio.isPermissionGranted = false;
     await openSheet();
-    expect(screen.getByText('Allow the microphone')).toBeTruthy();
+    expect(screen.getByText('Allow microphone access')).toBeTruthy();
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy();
 });
 
