@@ -4,7 +4,7 @@ import { getDirection, type Language } from '~/modules/language';
 import { isSingleWord } from '~/modules/lexicon/single-word';
 import { alignSentences } from '~/modules/translate-session/align-sentences';
 import { matchesFormality } from '~/modules/translator/formality/detect-formality';
-import { createGlossary } from '~/modules/translator/glossary/glossary';
+import { isGlossaryPhrase } from '~/modules/translator/glossary/glossary';
 import { translateText } from '~/modules/translator/translate-text';
 import { throwIfAborted } from './cancellation';
 import type { OpenedPack } from './open-pack';
@@ -70,8 +70,9 @@ export async function translateOffline(
 ): Promise<OfflineTranslation> {
     const text = request.text.trim();
     // The pipeline answers a glossary entry without the model, exactly as it does on the server.
-    const isGlossaryEntry = createGlossary(text, request.source).findTranslation(text) !== undefined;
-    const storedTranslation = isGlossaryEntry ? undefined : await findStoredTranslation({ ...request, text }, sources);
+    const storedTranslation = isGlossaryPhrase(text, request.source)
+        ? undefined
+        : await findStoredTranslation({ ...request, text }, sources);
     throwIfAborted(options.signal);
     if (storedTranslation !== undefined) {
         const result = request.text.replace(text, () => storedTranslation);

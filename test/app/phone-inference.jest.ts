@@ -54,7 +54,8 @@ test.each([
     expect(listener).toHaveBeenCalledTimes(expectedCount);
 });
 
-const describeWithModels = existsSync(RESOURCE_MIRROR) || process.env.CI === 'true' ? describe : describe.skip;
+const hasModelFiles = existsSync(path.join(RESOURCE_MIRROR, 'vocab.nlen.spm.gz'));
+const describeWithModels = hasModelFiles || process.env.CI === 'true' ? describe : describe.skip;
 
 describeWithModels('the real model on onnxruntime-react-native (needs RESOURCE_MIRROR)', () => {
     let modelDirectory: string;

@@ -7,6 +7,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { generatePhoto } from '~/bench/ocr/generate-photos';
 import { splitParagraphs } from '~/modules/image-jobs/image-job';
 import { describeInBrowser, findAccessibilityViolations, openApp, readRecords, setAirplaneMode } from '~/test/support/browser';
+import { NEEDS_FONTS } from '~/test/support/fonts';
 import { NEEDS_RESOURCES } from '~/test/support/shared-data';
 import { startTestServer } from '~/test/support/test-server';
 import { renderTextImage } from '~/test/support/text-image';
@@ -14,7 +15,7 @@ import { renderTextImage } from '~/test/support/text-image';
 const SIGN_TEXT = 'De winkel is vandaag gesloten';
 const SIGN_TRANSLATION = /The (shop|store) is closed today/;
 
-describeInBrowser([NEEDS_RESOURCES], 'camera', () => {
+describeInBrowser([NEEDS_RESOURCES, NEEDS_FONTS], 'camera', () => {
     let server: Awaited<ReturnType<typeof startTestServer>>;
     let sign: Buffer;
 

@@ -56,9 +56,7 @@ test('a correction during a translation is not overwritten by its result', async
         return { result: 'Entrance', engine: 'neural' };
     });
     await jobs.correctBlock(id, 0, 'Ingang');
-    await vi.waitFor(async () =>
-        expect(await historyCollection.loadRecords()).toMatchObject([{ sourceText: 'Uitgang', resultText: '[en] Uitgang' }]),
-    );
+    await expect.poll(historyCollection.loadRecords).toMatchObject([{ sourceText: 'Uitgang', resultText: '[en] Uitgang' }]);
 });
 
 test('a correction is translated offline with the pack', async () => {

@@ -73,7 +73,7 @@ test('a job waits while another one is processing', async () => {
     recognize.mockReturnValue(new Promise(() => undefined));
     await jobs.createJob(createPhoto('Ingang'), 'image', 'nl');
     await jobs.createJob(createPhoto('Uitgang'), 'image', 'nl');
-    await vi.waitFor(() => expect(recognize).toHaveBeenCalled());
+    await expect.poll(() => recognize).toHaveBeenCalled();
     expect(await imageJobsCollection.loadRecords()).toMatchObject([{ status: 'pending' }, { status: 'processing' }]);
 });
 
@@ -81,7 +81,7 @@ test('a job that was processing when the app was killed runs again', async () =>
     const killedApp = setUpJobs();
     killedApp.recognize.mockReturnValue(new Promise(() => undefined));
     const jobId = await killedApp.jobs.createJob(createPhoto('Hier melden'), 'image', 'nl');
-    await vi.waitFor(() => expect(killedApp.recognize).toHaveBeenCalled());
+    await expect.poll(() => killedApp.recognize).toHaveBeenCalled();
     await reloadCollections();
     await setUpJobs({ files: killedApp.files }).jobs.runJobs();
     expect(await loadJob(jobId)).toMatchObject({ status: 'done', recognizedText: 'Hier melden' });

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { joinIntoLongTexts, readFlores } from '~/bench/corpora';
 import { createAxiosTranslationService } from '~/modules/api/axios-translation-service';
 import type { TranslatedSegment, TranslateRequest } from '~/modules/api/schemas/translate';
@@ -60,7 +60,7 @@ describeRequiring([NEEDS_RESOURCES, NEEDS_EVALUATION_DATA], "the server's pack o
 
     async function applyMemoryPressure() {
         inference.emitMemoryPressure();
-        await vi.waitFor(() => expect([...loadedGraphs]).toEqual([]));
+        await expect.poll(() => [...loadedGraphs]).toEqual([]);
     }
 
     afterEach(applyMemoryPressure);
