@@ -6,6 +6,7 @@ import { replaceEnglishClockTimes } from './english-clock-times';
 import { spellNumber } from './number-words';
 
 const CLOCK_TIME_REPLACERS = { en: replaceEnglishClockTimes, nl: replaceDutchClockTimes };
+const PAST_TENSE = /\b(?:was|were|had|won|lost|led|beat)\b/i;
 
 /** Says a time as Dutch does, counting from the nearest whole or half hour: 3:20 is "tien voor half vier". */
 function spellDutchTime({ hour, minute }: ClockTime): string {
@@ -37,6 +38,16 @@ function createTimeSpan(time: ClockTime, source: Language): ProtectedSpan {
         : { translation: inlineText, inlineText, outputPattern: getOutputPattern(time, 'u') };
 }
 
+/** The model translates "by 5 pm" as "om 17:00 uur". That is right in a report of the past, and otherwise loses the deadline. */
+function rewriteDeadlines(maskedSentence: string, timePlaceholders: string[]): string {
+    if (PAST_TENSE.test(maskedSentence)) {
+        return maskedSentence;
+    }
+    return maskedSentence.replace(/\bby (\w+)/g, (match, word: string) =>
+        timePlaceholders.includes(word) ? `no later than ${word}` : match,
+    );
+}
+
 /** Writes every clock time of `text` as digits that mean the same in both languages: "half negen" becomes "8:30". */
 export function rewriteClockTimes(text: string, language: Language): string {
     return CLOCK_TIME_REPLACERS[language](text, formatClockTime);
@@ -44,5 +55,11 @@ export function rewriteClockTimes(text: string, language: Language): string {
 
 /** Masks the clock times of `sentence`. The model gets digits, and the output gets the target language's own form. */
 export function protectClockTimes(sentence: string, source: Language, protectSpan: ProtectSpan): string {
-    return CLOCK_TIME_REPLACERS[source](sentence, time => protectSpan(createTimeSpan(time, source)));
+    const placeholders: string[] = [];
+    const maskedSentence = CLOCK_TIME_REPLACERS[source](sentence, time => {
+        const placeholder = protectSpan(createTimeSpan(time, source));
+        placeholders.push(placeholder);
+        return placeholder;
+    });
+    return source === 'en' && placeholders.length > 0 ? rewriteDeadlines(maskedSentence, placeholders) : maskedSentence;
 }

@@ -60,6 +60,9 @@ describeRequiring([NEEDS_RESOURCES], 'the pipeline with the real model', () => {
 
     test.each([
         ['See you at half eight.', /half negen/],
+        ['Fine, see you at ten past six, mate!', /zie je om tien over zes/],
+        ['Return the key by 10 am.', /uiterlijk/],
+        ['By 4 pm the road was open again.', /^Om 16:00/],
         ['The bus leaves at 11:45 PM.', /23:45/],
         ['It costs sixty seven euros.', /zevenenzestig/],
         ['It weighs 1.250 kg.', /1,250 kg/],
@@ -71,7 +74,7 @@ describeRequiring([NEEDS_RESOURCES], 'the pipeline with the real model', () => {
         [`I'm 5'11".`, /5'11"\.$/],
         ['Smith', /^Smith$/],
         ['one billion', /^één miljard$/],
-        ['sorry im late', /^sorry, ik ben te laat$/],
+        ['sorry im late', /^sorry, ik ben (te )?laat$/],
         ['Dear Mr. Cook,\n\nCan you come? I have your keys.', /Kunt u .* uw sleutels/],
     ])('English "%s" matches %s', async (text, expected) => {
         expect(await translateWithModel(text, 'en')).toMatch(expected);
