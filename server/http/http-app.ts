@@ -28,6 +28,10 @@ export async function createHttpApp(config: Config): Promise<HttpApp> {
     app.setNotFoundHandler(request => {
         throw new HttpError(404, 'not_found', `No ${request.method} route has this path`);
     });
+    // A phone's HTTP cache would otherwise keep looked-up words, and a second copy of the offline pack, on its disk.
+    app.addHook('onRequest', async (_request, reply) => {
+        reply.header('cache-control', 'no-store');
+    });
     // During shutdown, a keep-alive connection would otherwise stay open after its last response.
     app.addHook('onResponse', async () => {
         if (!app.server.listening) {

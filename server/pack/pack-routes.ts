@@ -10,8 +10,7 @@ import { ARCHIVE_FILE } from './write-pack';
 const packFileQuerySchema = z.object({ version: z.string().optional() });
 
 export function registerPackRoutes(app: HttpApp, pack: Capability<PreparedPack>): void {
-    app.get('/offline-pack/manifest', { schema: { response: { 200: packManifestSchema } } }, async (_request, reply) => {
-        reply.header('cache-control', 'no-store');
+    app.get('/offline-pack/manifest', { schema: { response: { 200: packManifestSchema } } }, async () => {
         return pack.getService().manifest;
     });
 
@@ -29,7 +28,6 @@ export function registerPackRoutes(app: HttpApp, pack: Capability<PreparedPack>)
         if (type === 'error') {
             throw new HttpError(statusCode, 'pack_not_sent', 'A request precondition failed, or the archive cannot be read');
         }
-        // Without no-store, the phone's HTTP cache would keep a second copy of the archive.
-        return reply.status(statusCode).headers(headers).header('cache-control', 'no-store').send(stream);
+        return reply.status(statusCode).headers(headers).send(stream);
     });
 }

@@ -39,6 +39,11 @@ test('refuses malformed JSON with a 400', async () => {
     expect([response.statusCode, response.json().error.message]).toEqual([400, expect.stringContaining('JSON')]);
 });
 
+test.each(['application/json', NDJSON_MEDIA_TYPE])('forbids caching of a response of type %s', async accept => {
+    const { url } = await setup();
+    expect((await postTranslate(url, REQUEST, accept)).headers.get('cache-control')).toBe('no-store');
+});
+
 test('hides the detail of an unexpected error', async () => {
     const { url } = await setup(() => Promise.reject(new Error('secret detail')));
     const response = await postTranslate(url, REQUEST, NDJSON_MEDIA_TYPE);
