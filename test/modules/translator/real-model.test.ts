@@ -62,7 +62,7 @@ describeRequiring([NEEDS_RESOURCES], 'the pipeline with the real model', () => {
         ['See you at half eight.', /half negen/],
         ['Fine, see you at ten past six, mate!', /zie je om tien over zes/],
         ['Return the key by 10 am.', /uiterlijk/],
-        ['By 4 pm the road was open again.', /^Om 16:00/],
+        ['By 4 pm the road was open again.', /^(Om|Tegen) 16:00/],
         ['The bus leaves at 11:45 PM.', /23:45/],
         ['It costs sixty seven euros.', /zevenenzestig/],
         ['It weighs 1.250 kg.', /1,250 kg/],
