@@ -62,6 +62,8 @@ export function HoldToTalkButton({ lang, voiceInput, otherVoiceInput, onTranscri
             onAccessibilityAction={isDisabled ? undefined : toggleTalking}
             onAccessibilityTap={isDisabled ? undefined : toggleTalking}
             disabled={isDisabled}
+            // The label is read while the button is held, so it keeps its contrast.
+            pressedOpacity={1}
             cancelable={false}
             pressRetentionOffset={PRESS_RETENTION_OFFSET}
             onPressIn={startTalking}

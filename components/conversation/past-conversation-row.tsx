@@ -39,7 +39,7 @@ export function PastConversationRow({ conversation, searchTerms, now }: PastConv
 
     return (
         <SwipeableRow
-            label={[title, ...details].join(', ')}
+            label={[title, preview, ...details].join(', ')}
             onPress={() => openConversation(id)}
             onDelete={() => deleteWithUndo().catch(ignoreWriteError)}>
             <RecordSummary title={title} subtitle={preview} icon="chatbubbles-outline" details={details.join(' · ')} />

@@ -7,6 +7,7 @@ import { Card } from '~/components/ui/card';
 import { IconButton } from '~/components/ui/icon-button';
 import { Separator } from '~/components/ui/separator';
 import { Text } from '~/components/ui/text';
+import { useIsLargeText } from '~/components/ui/use-font-scale';
 import type { DictionaryEntry, Sense } from '~/modules/api/schemas/dictionary';
 import { createFavorite, formatWithArticle } from '~/modules/favorites/favorite';
 import { getOtherLanguage } from '~/modules/language';
@@ -30,8 +31,9 @@ export function SenseCard({ entry, sense, isFavorite }: SenseCardProps): ReactNo
         headwordArticle && formatWithArticle({ word: entry.headword, article: headwordArticle }),
         ...formatForms(sense.forms),
     ].filter(Boolean);
-    // A phrase wraps beside the buttons. A long single word cannot wrap, so it moves them to the next line.
-    const isPhrase = translation.includes(' ');
+    const isLargeText = useIsLargeText();
+    // Otherwise a long translation moves the buttons to the next line, so that no word is split.
+    const wrapsBesideButtons = translation.includes(' ') && !isLargeText;
 
     return (
         <Card role="listitem">
@@ -41,7 +43,7 @@ export function SenseCard({ entry, sense, isFavorite }: SenseCardProps): ReactNo
                     word={translation}
                     article={article}
                     size="2xl"
-                    className={isPhrase ? 'flex-1' : 'shrink grow'}
+                    className={wrapsBesideButtons ? 'flex-1' : 'shrink grow'}
                 />
                 <View className="-my-1 -mr-1 flex-row">
                     <SpeakButton text={formatWithArticle({ word: translation, article })} lang={getOtherLanguage(entry.lang)} />

@@ -4,7 +4,6 @@ import { Pressable, View, type PressableProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 const SPRING_CONFIG = { mass: 0.5, damping: 14, stiffness: 380 };
-const PRESSED_OPACITY = 0.75;
 
 export interface SpringPressableProps extends Omit<PressableProps, 'style' | 'children'> {
     children: ReactNode;
@@ -13,6 +12,7 @@ export interface SpringPressableProps extends Omit<PressableProps, 'style' | 'ch
     /** Classes of the touch target around the surface: flex, margin and alignment in the parent. */
     containerClassName?: string;
     pressedScale?: number;
+    pressedOpacity?: number;
 }
 
 /** A touch target of at least 44 by 44 px whose surface springs when pressed. */
@@ -21,13 +21,14 @@ export function SpringPressable({
     className,
     containerClassName,
     pressedScale = 0.96,
+    pressedOpacity = 0.75,
     onPressIn,
     onPressOut,
     ...props
 }: SpringPressableProps): ReactNode {
     const pressProgress = useSharedValue(0);
     const animatedStyle = useAnimatedStyle(() => ({
-        opacity: Math.min(1, 1 - pressProgress.get() * (1 - PRESSED_OPACITY)),
+        opacity: Math.min(1, 1 - pressProgress.get() * (1 - pressedOpacity)),
         transform: [{ scale: 1 - pressProgress.get() * (1 - pressedScale) }],
     }));
 

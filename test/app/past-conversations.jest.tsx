@@ -34,7 +34,7 @@ test('says what the list is for when it is empty', async () => {
 
 test('lists a conversation by its first message', async () => {
     await setup([buildTurn(), buildTurn({ original: 'Thanks.' })]);
-    expect(screen.getByRole('button', { name: /^Is this seat free\?, Today, .*, 2 messages$/ })).toBeTruthy();
+    expect(screen.getByRole('button', { name: /^Is this seat free\?, Thanks\., Today, .*, 2 messages$/ })).toBeTruthy();
 });
 
 test('finds a conversation by a word of a translation', async () => {
@@ -94,7 +94,7 @@ test('deleting the open conversation empties its screen', async () => {
     const { pressButton, sayText } = await renderConversation();
     await sayText('en', 'Thank you.');
     await pressButton('Past conversations');
-    await deleteRow(/^Thank you\., Today/);
+    await deleteRow(/^Thank you\., .*, Today/);
     await pressButton('Back');
     expect(withinHalf('en').getByText('Hello!')).toBeTruthy();
 });
