@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { readLines } from '~/bench/corpora';
 import { loadTokenizer } from '~/modules/translator/neural/neural-model';

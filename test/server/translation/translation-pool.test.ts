@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { NDJSON_MEDIA_TYPE } from '~/modules/api/schemas/translate';
 import { assignSentences } from '~/server/translation/assign-sentences';
