@@ -19,6 +19,8 @@ const COMMON_REPAIRS: Repair[] = [
     [/(?<=^|\s)[|_~\\]+(?:\s|$)/g, ''],
     [/^(?:[|_.,:;\]}]|[—–]{2,})+(?!\d)/, ''],
     [/ [/[\]{}]$/, ''],
+    // A euro sign that is read twice, once as a pound sign.
+    [/£€|€£/g, '€'],
     // What a large bullet is read as.
     [/^[e«»*°¢®·] /, '• '],
 ];

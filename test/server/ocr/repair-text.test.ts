@@ -6,6 +6,7 @@ test.each([
     ['en', 'Thanks. 1 have paid', 'Thanks. I have paid'],
     ['nl', 'lk kom morgen', 'Ik kom morgen'],
     ['nl', 'Soep €5,50', 'Soep € 5,50'],
+    ['nl', 'Totaal £€ 32,10', 'Totaal € 32,10'],
     ['nl', 'Woensdag | 15.00', 'Woensdag 15.00'],
     ['nl', '« een pasfoto', '• een pasfoto'],
 ] as const)('repairs the %s line "%s"', (language, text, expected) => {
