@@ -76,7 +76,7 @@ export function HoldToTalkButton({ lang, voiceInput, otherVoiceInput, onTranscri
                 <Icon name="mic-outline" size={21} color="white" />
             )}
             <Text size="lg" weight="semibold" tone="white" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="shrink text-center">
-                {isHeld ? t('releaseToSend') : t('holdToTalk')}
+                {t('holdToTalk')}
             </Text>
         </SpringPressable>
     );
