@@ -72,12 +72,20 @@ async function encodeRows(encoder: ModelSession, rows: Row[], buffers: TensorBuf
     return { rows, tensors };
 }
 
-async function runDecoder(decoder: ModelSession, { rows, tensors }: Batch, watchedIds: number[]): Promise<void> {
+/** Watched tokens are also candidates, so a row gets only its own, padded with END_TOKEN_ID. */
+function createWatchedIdTensor(rows: Row[]): Tensor {
+    const idsByRow = rows.map(row => row.hypothesis.watchedIds);
+    const columnCount = Math.max(...idsByRow.map(ids => ids.length));
+    const paddedIds = idsByRow.flatMap(ids => Array.from({ length: columnCount }, (_, index) => ids[index] ?? END_TOKEN_ID));
+    return createIntegerTensor(paddedIds).reshape([rows.length, columnCount]);
+}
+
+async function runDecoder(decoder: ModelSession, { rows, tensors }: Batch): Promise<void> {
     const outputs = await decoder.run({
         ...tensors,
         token_ids: createIntegerTensor(rows.map(row => row.hypothesis.outputIds.at(-1) ?? END_TOKEN_ID)),
         positions: createIntegerTensor(rows.map(row => row.hypothesis.outputIds.length)),
-        watched_ids: createIntegerTensor(rows.flatMap(() => watchedIds)).reshape([rows.length, watchedIds.length]),
+        watched_ids: createWatchedIdTensor(rows),
         max_steps: createIntegerTensor([rows.some(row => row.hypothesis.isConstrained) ? 1 : MAX_STEPS_PER_RUN]),
     });
     const bestIds = outputs.best_ids.data as Int32Array;
@@ -87,7 +95,7 @@ async function runDecoder(decoder: ModelSession, { rows, tensors }: Batch, watch
     bestIds.forEach((bestId, index) => {
         const rowIndex = index % rows.length;
         const { hypothesis } = rows[rowIndex];
-        const getScore = (tokenId: number): number => scores[index * candidateCount + watchedIds.indexOf(tokenId)];
+        const getScore = (tokenId: number): number => scores[index * candidateCount + hypothesis.watchedIds.indexOf(tokenId)];
         if (!hypothesis.isFinished && hypothesis.advance(bestId, getScore) === 'repeat') {
             getRow(nextState, rowIndex).set(getRow(tensors.state, rowIndex));
         }
@@ -110,10 +118,9 @@ function removeSettledRows({ rows, tensors }: Batch): void {
 /** Translates the jobs together with greedy decoding, and settles each one as soon as its sentence ends. */
 export async function decodeBatch(model: NeuralModel, jobs: SentenceJob[], buffers: TensorBuffers): Promise<void> {
     const rows = jobs.map(job => ({ job, hypothesis: new Hypothesis(job.input, model.tokenizer) })).filter(row => !settleRow(row));
-    const watchedIds = [...new Set(rows.flatMap(row => row.hypothesis.watchedIds))];
     const batch = await encodeRows(model.encoder, rows, buffers);
     while (batch.rows.length > 0) {
-        await runDecoder(model.decoder, batch, watchedIds);
+        await runDecoder(model.decoder, batch);
         removeSettledRows(batch);
     }
 }

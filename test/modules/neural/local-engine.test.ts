@@ -2,6 +2,7 @@ import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { computeChrf } from '~/bench/chrf';
 import { readFlores } from '~/bench/corpora';
 import { createLocalEngine } from '~/modules/translator/neural/local-engine';
+import { END_TOKEN_ID } from '~/modules/translator/neural/tokenizer';
 import { createNodeModelLoader } from '~/server/translation/node-model-loader';
 import { prepareTestModels } from '~/test/support/neural-model';
 import { describeRequiring, EVALUATION_DIRECTORY, NEEDS_EVALUATION_DATA, NEEDS_RESOURCES } from '~/test/support/shared-data';
@@ -42,6 +43,16 @@ describeRequiring([NEEDS_RESOURCES], 'local engine', () => {
     test('keeps a word that only starts with an avoided word', async () => {
         const { translateSentence } = await setup();
         expect(await translateSentence({ text: 'My name is Jeppe.', substitution: TO_FORMAL })).toContain('Jeppe');
+    });
+
+    test("keeps one sentence's substitution out of the other rows of its batch", async () => {
+        const { translateSentence, sessions } = await setup();
+        // The first sentence is decoded alone, and the other two form a batch.
+        await Promise.all(
+            [STATION, { text: 'You are late.' }, { text: 'You lost your key.', substitution: TO_FORMAL }].map(translateSentence),
+        );
+        const watchedIds = sessions[1].run.mock.calls.map(([feeds]) => feeds.watched_ids).find(tensor => tensor.dims[0] === 2);
+        expect(new Set(watchedIds.data.subarray(0, watchedIds.dims[1]))).toEqual(new Set([END_TOKEN_ID]));
     });
 
     test('returns an empty translation for a source over the token limit', async () => {
